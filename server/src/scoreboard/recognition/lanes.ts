@@ -1,0 +1,94 @@
+import { bestBy, cluster, median } from './numbers';
+import { asDigits, type Word } from './words';
+
+type Lanes = (number | undefined)[];
+
+export interface Entry {
+  words: Word[];
+  timeMs: number | null;
+}
+
+const HIGHEST_LANE = 10;
+const LANE_HEADING = /^(lane|lanes|ln|la|l|bahn|baan|bana|couloir|calle|corsia)\.?$/i;
+const OTHER_HEADING =
+  /^(place|plc?|pos|position|rank|rk|platz|rang|age|yr|pts|points|heat|ht)\.?$/i;
+
+export function isHeading({ text }: Word): boolean {
+  return text.length > 1 && (LANE_HEADING.test(text) || OTHER_HEADING.test(text));
+}
+
+export function centreOf({ left, right }: Word): number {
+  return (left + right) / 2;
+}
+
+function laneNumber({ text, confidence }: Word): number | undefined {
+  const digits = /^(?:lane|ln|L)?\(?(\w{1,2})[.):]?$/i.exec(text)?.[1] ?? '-';
+  const lane = Number(asDigits(digits));
+  // A lone letter is an initial as often as a misread digit.
+  const plausible = /\d/.test(digits) || /^[Il]$/.test(digits);
+  return plausible && confidence > 0.5 && lane <= HIGHEST_LANE ? lane : undefined;
+}
+
+/** The share of pairs of swimmers in which the lower number has the faster time. */
+function likenessToPlaces(numbers: Lanes, entries: Entry[]): number {
+  const known = entries.flatMap(({ timeMs }, index) => {
+    const number = numbers[index];
+    return timeMs === null || number === undefined ? [] : [{ number, timeMs }];
+  });
+  const pairs = known.flatMap((a) =>
+    known.filter((b) => a.number < b.number).map((b) => a.timeMs <= b.timeMs),
+  );
+  return pairs.length === 0 ? 0 : pairs.filter(Boolean).length / pairs.length;
+}
+
+/** Where most rows count up one by one, the count mends a lane that was lost or misread. */
+function mended(lanes: Lanes, entries: Entry[]): Lanes {
+  const tops = entries.map(({ words }) => median(words.map(({ top }) => top)));
+  const pitch = median(tops.slice(1).map((top, index) => top - (tops[index] ?? top)));
+  let slot = 0;
+  const slots = tops.map((top, index) => {
+    slot += Math.round((top - (tops[index - 1] ?? top)) / pitch) || 0;
+    return slot;
+  });
+  const offsets = lanes.map((lane, index) => (lane ?? NaN) - (slots[index] ?? 0));
+  const read = offsets.filter((offset) => !Number.isNaN(offset));
+  const votes = (offset: number): number => read.filter((other) => other === offset).length;
+  const offset = bestBy(read, votes) ?? 0;
+  if (votes(offset) < Math.max(2, read.length * 0.6)) return lanes;
+
+  const agrees = offsets.map((other) => other === offset);
+  return lanes.map((lane, index) => {
+    const counted = (slots[index] ?? 0) + offset;
+    const enclosed = agrees.indexOf(true) < index && index < agrees.lastIndexOf(true);
+    const repeated = lanes.filter((other) => other === lane).length > 1;
+    const trusted = lane !== undefined && !enclosed && !repeated;
+    return trusted || counted < 0 || counted > HIGHEST_LANE ? lane : counted;
+  });
+}
+
+/** Each entry's lane, from the column of small numbers that is neither places nor ages. */
+export function findLanes(entries: Entry[], headings: Word[]): Lanes {
+  const numbers = entries.flatMap(({ words }) => words).filter((w) => laneNumber(w) !== undefined);
+  const height = median(numbers.map(({ top, bottom }) => bottom - top));
+  const columns = cluster(numbers, centreOf, height * 0.45).map((column) => {
+    const centre = median(column.map(centreOf));
+    const over = headings.filter((w) => w.left - height < centre && centre < w.right + height);
+    const heading = bestBy(over, (word) => -Math.abs(centreOf(word) - centre))?.text ?? '';
+    const lanes = entries.map(({ words }) => {
+      const word = words.find((candidate) => column.includes(candidate));
+      return word && laneNumber(word);
+    });
+    return { centre, heading, lanes, variety: new Set(column.map(laneNumber)).size };
+  });
+
+  const candidates = columns.filter(
+    ({ heading, variety }) =>
+      !OTHER_HEADING.test(heading) && variety >= Math.min(entries.length, HIGHEST_LANE) * 0.35,
+  );
+  const best = bestBy(candidates, (column) => {
+    const headed = LANE_HEADING.test(column.heading) ? 4 : 0;
+    const places = likenessToPlaces(column.lanes, entries) > 0.93 ? 2 : 0;
+    return headed - places + column.variety / entries.length - candidates.indexOf(column) * 0.4;
+  });
+  return best ? mended(best.lanes, entries) : [];
+}

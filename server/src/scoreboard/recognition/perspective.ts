@@ -1,0 +1,112 @@
+import { median, sum } from './numbers';
+import { distance, type Point, type Quad } from './picture';
+
+/** Lines that are parallel on the board and meet somewhere in the photo. */
+interface Fan {
+  slope: number;
+  spread: number;
+}
+
+/** Where the fan's line through a point crosses x = 0. */
+function offsetOf({ slope, spread }: Fan, { x, y }: Point): number {
+  return (y - slope * x) / (1 + spread * x);
+}
+
+function between(a: Point, b: Point): Point {
+  return { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 };
+}
+
+function swap({ x, y }: Point): Point {
+  return { x: y, y: x };
+}
+
+/** How many pairs of points share a line of the fan. */
+function alignment(fan: Fan, points: Point[], tolerance: number): number {
+  const offsets = Float64Array.from(points, (point) => offsetOf(fan, point) / tolerance).sort();
+  let pairs = 0;
+  offsets.forEach((offset, index) => {
+    for (let next = index + 1; (offsets[next] ?? Infinity) - offset < 1; next++) {
+      pairs += 1 - ((offsets[next] ?? 0) - offset) ** 2;
+    }
+  });
+  return pairs;
+}
+
+function bestFan(slopes: number, spreads: number, score: (fan: Fan) => number): Fan {
+  const STEPS = 40;
+  let best = { fan: { slope: 0, spread: 0 }, score: -Infinity };
+  for (let i = -STEPS; i <= STEPS; i++) {
+    for (let j = -STEPS; j <= STEPS; j++) {
+      const fan = { slope: (slopes * i) / STEPS, spread: (spreads * j) / STEPS };
+      // Where the text does not decide, the picture is left as it is.
+      const value = score(fan) * (1 - (0.04 * (i * i + j * j)) / STEPS ** 2);
+      if (value > best.score || (value === best.score && i === 0 && j === 0)) {
+        best = { fan, score: value };
+      }
+    }
+  }
+  return best.fan;
+}
+
+/**
+ * The part of the photo that holds the text, with sides along its rows and columns. Under
+ * perspective a time can stand level with the next lane's name, so rows are never told by height
+ * in the photo. `boxes` start at the corner where reading starts.
+ */
+export function textOutline(boxes: Quad[]): Quad {
+  const long = boxes.filter(([a, b, , d]) => distance(a, b) > 1.5 * distance(a, d));
+  const guides = long.length > 0 ? long : boxes;
+  const height = median(guides.map(([a, , , d]) => distance(a, d)));
+  const angle = Math.atan2(
+    sum(guides.map(([a, b]) => b.y - a.y)),
+    sum(guides.map(([a, b]) => b.x - a.x)),
+  );
+  const centre = {
+    x: sum(guides.flat().map(({ x }) => x)) / guides.length / 4,
+    y: sum(guides.flat().map(({ y }) => y)) / guides.length / 4,
+  };
+  const turn = ({ x, y }: Point, by: number): Point => ({
+    x: x * Math.cos(by) - y * Math.sin(by),
+    y: x * Math.sin(by) + y * Math.cos(by),
+  });
+  const level = ({ x, y }: Point): Point => turn({ x: x - centre.x, y: y - centre.y }, -angle);
+
+  const corners = boxes.flat().map(level);
+  const reach = Math.max(...corners.map(({ x, y }) => Math.hypot(x, y)));
+  const starts = guides.map(([a, , , d]) => level(between(a, d)));
+  const ends = guides.map(([, b, c]) => level(between(b, c)));
+  const middles = boxes.map(([a, , c]) => level(between(a, c)));
+  const rowPoints = [...starts, ...ends, ...middles];
+  const rows = bestFan(0.12, 0.4 / reach, (fan) => alignment(fan, rowPoints, height * 0.3));
+  const edges = [starts.map(swap), ends.map(swap), middles.map(swap)];
+  const columns = bestFan(0.3, 0.3 / reach, (fan) =>
+    sum(edges.map((edge) => alignment(fan, edge, height * 0.3))),
+  );
+
+  const range = (offsets: number[], margin: number): [number, number] => [
+    Math.min(...offsets) - margin,
+    Math.max(...offsets) + margin,
+  ];
+  const [top, bottom] = range(
+    corners.map((corner) => offsetOf(rows, corner)),
+    1.5 * height,
+  );
+  // Wide enough to take in a column of lone digits that the first look missed.
+  const [left, right] = range(
+    corners.map((corner) => offsetOf(columns, swap(corner))),
+    3 * height,
+  );
+  const crossing = (column: number, row: number): Point => {
+    const rise = rows.slope + rows.spread * row;
+    const lean = columns.slope + columns.spread * column;
+    const x = (column + lean * row) / (1 - lean * rise);
+    const point = turn({ x, y: row + rise * x }, angle);
+    return { x: point.x + centre.x, y: point.y + centre.y };
+  };
+  return [
+    crossing(left, top),
+    crossing(right, top),
+    crossing(right, bottom),
+    crossing(left, bottom),
+  ];
+}
