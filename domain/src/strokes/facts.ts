@@ -38,7 +38,7 @@ export function againstUsual(
 ): string {
   const usualMs = (ratio: number): number => Math.round((beforeMs * (ratio - 1)) / 10) * 10;
   const [least, most] = [usualMs(p10), usualMs(p90)];
-  const range = `the usual range for a ${raceName(swim)} at this pace, ${formatGap(least)} to ${formatGap(most)}.`;
+  const range = `the usual range for the ${raceName(swim)} at this pace, ${formatGap(least)} to ${formatGap(most)}.`;
   const lostMs = afterMs - beforeMs;
   if (lostMs < least) return `Below ${range}`;
   return lostMs > most ? `Above ${range}` : `Within ${range}`;
