@@ -28,6 +28,14 @@ export interface SignedIn {
   user: Account;
 }
 
+/** The first step of `POST /auth/social` */
+export interface SocialLoginBegun {
+  /** The provider's page, to open in the system browser. */
+  url: string;
+  /** Stays in the app, and is sent again with the code that the browser brings back. */
+  secret: string;
+}
+
 export interface Share {
   id: string;
   swimmerId: string;

@@ -18,6 +18,8 @@ export interface SyncRequest {
   cursor: string | null;
   /** The phone's clock at sending, by which the server corrects each `updatedAt`. */
   sentAt: string;
+  /** Made once on each phone. By it the server tells a phone's own earlier edit from another's. */
+  deviceId?: string;
   changes: PushedChange[];
 }
 
