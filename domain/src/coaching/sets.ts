@@ -1,0 +1,96 @@
+import { POOLS, type Stroke, STROKE_NAMES, type SwimEvent } from '../events';
+import type { Phase } from '../pacing/scores';
+import { STROKE_GUIDES, usualShare } from '../strokes/guides';
+import { MEDLEY_ORDER } from '../strokes/legs';
+import { formatTime } from '../time/format';
+import type { AgeBand } from './ages';
+
+/** What the sets of one swimmer's week are cut to. */
+export interface Fit {
+  band: AgeBand;
+  /** The main event, which also gives the pool, and its best if it has been swum. */
+  event: SwimEvent;
+  bestMs?: number;
+  /** The distance of one session. */
+  volume: number;
+}
+
+/** Sets that take `part` of a session. */
+interface Repeats {
+  part: number;
+  each: number;
+  most: number;
+  what: string;
+  restSeconds: number;
+}
+
+const DRILL_NAMES = { start: 'starts', turn: 'turns', finish: 'finishes', technique: 'drill' };
+
+/** A repeat ends at a wall, and is no longer than suits the swimmer's age and stamina. */
+function repeatOf({ band, event, volume }: Fit, wanted: number): number {
+  const { length } = POOLS[event.course];
+  const longest = Math.min(wanted, band.longestRepeat, volume / 6);
+  return [400, 200, 100, 50].find((each) => each <= longest) ?? length;
+}
+
+function strokeInSet(stroke: Stroke): string {
+  return stroke === 'IM' ? 'changing stroke in medley order' : STROKE_NAMES[stroke].short;
+}
+
+export function repeats(fit: Fit, { part, each, most, what, restSeconds }: Repeats): string {
+  const distance = repeatOf(fit, each);
+  const pairs = Math.round((fit.volume * part) / distance / 2);
+  const count = Math.min(most, Math.max(2, pairs * 2));
+  return `${count} × ${distance} ${POOLS[fit.event.course].unit} ${what}; rest ${restSeconds} s`;
+}
+
+export function easySwim({ event, volume }: Fit, part: number, name: string): string {
+  const distance = Math.max(1, Math.round((volume * part) / 50)) * 50;
+  return `${name}: ${distance} ${POOLS[event.course].unit} easy, any stroke, resting when needed`;
+}
+
+export function drillSet(fit: Fit, stroke: Stroke, aim: Phase | 'technique', part: number): string {
+  const what = `${STROKE_NAMES[stroke].short} ${DRILL_NAMES[aim]}: ${STROKE_GUIDES[stroke].advice[aim].drill}`;
+  // A start or a turn is one length's work, and a drill can run to two.
+  const each = aim === 'technique' && !fit.band.isChild ? 50 : 25;
+  return repeats(fit, { part, each, most: 8, what, restSeconds: aim === 'technique' ? 20 : 30 });
+}
+
+export function swimSet(fit: Fit, stroke: Stroke, part: number, how: string): string {
+  // Butterfly falls apart over long repeats, so every other length of it is freestyle.
+  const isFly = stroke === 'FL';
+  const each = fit.band.isChild ? 50 : 100;
+  const name = isFly ? 'Fly and Free by turns, a length each' : strokeInSet(stroke);
+  return repeats(fit, { part, each, most: 12, what: `${name}, ${how}`, restSeconds: 20 });
+}
+
+export function kickSet(fit: Fit, stroke: Stroke, part: number): string {
+  const what = stroke === 'IM' ? `kick, ${strokeInSet(stroke)}` : `${strokeInSet(stroke)} kick`;
+  return repeats(fit, { part, each: 50, most: 8, what, restSeconds: 20 });
+}
+
+export function sprintSet(fit: Fit, stroke: Stroke, part: number): string {
+  const what = `${strokeInSet(stroke)}, ${fit.band.isChild ? 'fast, as a relay or a chase' : 'fast'}`;
+  return repeats(fit, { part, each: 25, most: 8, what, restSeconds: 60 });
+}
+
+export function fourStrokeSets(fit: Fit): string[] {
+  return MEDLEY_ORDER.map((stroke) => drillSet(fit, stroke, 'technique', 0.15));
+}
+
+/** Repeats at the pace of the best: one set, or one a leg for a medley. */
+export function racePaceSets(fit: Fit, part: number): string[] {
+  const { event, bestMs } = fit;
+  const legs = STROKE_GUIDES[event.stroke].legs(event);
+  const each = repeatOf(fit, Math.min(100, event.distance / 4, event.stroke === 'IM' ? 50 : 100));
+  return legs.map(({ stroke, from, to }) => {
+    // Repeats start from a push, so the dive is left out of the pace where it can be.
+    const pushed = from === 0 && to > each ? each : from;
+    const paceMs = bestMs && (bestMs * usualShare(event, pushed, to) * each) / (to - pushed);
+    const aim = paceMs ? `, about ${formatTime(Math.ceil(paceMs / 500) * 500)} each` : '';
+    const what = `${STROKE_NAMES[stroke].short} at race pace${aim}`;
+    const restSeconds = event.distance <= 2 * each ? 90 : 40;
+    const most = Math.max(4, Math.min(12, Math.ceil(event.distance / each) * 2));
+    return repeats(fit, { part: part / legs.length, each, most, what, restSeconds });
+  });
+}
