@@ -1,4 +1,4 @@
-import { raceName, STROKE_NAMES } from '../events';
+import { raceName, type Stroke, STROKE_NAMES } from '../events';
 import type { Phase } from '../pacing/scores';
 import type { TrainingSession } from '../records/trainingPlan';
 import { STROKE_GUIDES } from '../strokes/guides';
@@ -23,7 +23,7 @@ const PHASE_WORK: Record<Phase, { focus: string; how: string }> = {
   finish: { focus: 'strong finishes', how: 'second half faster than the first' },
 };
 
-function techniqueSets(fit: Fit, stroke: Fit['event']['stroke']): string[] {
+function techniqueSets(fit: Fit, stroke: Stroke): string[] {
   return [
     drillSet(fit, stroke, 'technique', 0.2),
     kickSet(fit, stroke, 0.15),

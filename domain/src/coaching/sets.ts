@@ -24,6 +24,9 @@ interface Repeats {
   restSeconds: number;
 }
 
+/** A rule of thumb: a lap from a push takes this much longer than one from a racing start. */
+const WITHOUT_START = 1.08;
+
 const DRILL_NAMES = { start: 'starts', turn: 'turns', finish: 'finishes', technique: 'drill' };
 
 /** A repeat ends at a wall, and is no longer than suits the swimmer's age and stamina. */
@@ -34,7 +37,7 @@ function repeatOf({ band, event, volume }: Fit, wanted: number): number {
 }
 
 function strokeInSet(stroke: Stroke): string {
-  return stroke === 'IM' ? 'changing stroke in medley order' : STROKE_NAMES[stroke].short;
+  return stroke === 'IM' ? 'in medley order' : STROKE_NAMES[stroke].short;
 }
 
 export function repeats(fit: Fit, { part, each, most, what, restSeconds }: Repeats): string {
@@ -44,9 +47,10 @@ export function repeats(fit: Fit, { part, each, most, what, restSeconds }: Repea
   return `${count} × ${distance} ${POOLS[fit.event.course].unit} ${what}; rest ${restSeconds} s`;
 }
 
-export function easySwim({ event, volume }: Fit, part: number, name: string): string {
+export function easySwim({ band, event, volume }: Fit, part: number, name: string): string {
   const distance = Math.max(1, Math.round((volume * part) / 50)) * 50;
-  return `${name}: ${distance} ${POOLS[event.course].unit} easy, any stroke, resting when needed`;
+  const care = band.isChild ? ', with an adult watching and rests when needed' : '';
+  return `${name}: ${distance} ${POOLS[event.course].unit} easy, any stroke${care}`;
 }
 
 export function drillSet(fit: Fit, stroke: Stroke, aim: Phase | 'technique', part: number): string {
@@ -60,12 +64,12 @@ export function swimSet(fit: Fit, stroke: Stroke, part: number, how: string): st
   // Butterfly falls apart over long repeats, so every other length of it is freestyle.
   const isFly = stroke === 'FL';
   const each = fit.band.isChild ? 50 : 100;
-  const name = isFly ? 'Fly and Free by turns, a length each' : strokeInSet(stroke);
+  const name = isFly ? 'alternating lengths of Fly and Free' : strokeInSet(stroke);
   return repeats(fit, { part, each, most: 12, what: `${name}, ${how}`, restSeconds: 20 });
 }
 
 export function kickSet(fit: Fit, stroke: Stroke, part: number): string {
-  const what = stroke === 'IM' ? `kick, ${strokeInSet(stroke)}` : `${strokeInSet(stroke)} kick`;
+  const what = stroke === 'IM' ? `kick ${strokeInSet(stroke)}` : `${strokeInSet(stroke)} kick`;
   return repeats(fit, { part, each: 50, most: 8, what, restSeconds: 20 });
 }
 
@@ -82,11 +86,12 @@ export function fourStrokeSets(fit: Fit): string[] {
 export function racePaceSets(fit: Fit, part: number): string[] {
   const { event, bestMs } = fit;
   const legs = STROKE_GUIDES[event.stroke].legs(event);
-  const each = repeatOf(fit, Math.min(100, event.distance / 4, event.stroke === 'IM' ? 50 : 100));
+  const each = repeatOf(fit, Math.min(event.distance / 4, event.stroke === 'IM' ? 50 : 100));
   return legs.map(({ stroke, from, to }) => {
-    // Repeats start from a push, so the dive is left out of the pace where it can be.
+    // Repeats start from a push, so the first lap is left out of the pace, or else allowed for.
     const pushed = from === 0 && to > each ? each : from;
-    const paceMs = bestMs && (bestMs * usualShare(event, pushed, to) * each) / (to - pushed);
+    const share = usualShare(event, pushed, to) * (pushed === 0 ? WITHOUT_START : 1);
+    const paceMs = bestMs && (bestMs * share * each) / (to - pushed);
     const aim = paceMs ? `, about ${formatTime(Math.ceil(paceMs / 500) * 500)} each` : '';
     const what = `${STROKE_NAMES[stroke].short} at race pace${aim}`;
     const restSeconds = event.distance <= 2 * each ? 90 : 40;

@@ -9,16 +9,17 @@ import { formatTime, truncateToHundredths } from '../time/format';
 import { commonestFirst, latestOfMainEvent } from './recent';
 import { adviceInProse, eventInProse, type Subject } from './wording';
 
-/** A rule of thumb: the first half of a race is about 5% slower than a best at half the distance. */
-const FIRST_HALF_EASING = 1.05;
+/** A rule of thumb: the first half of a race against the best time for half the distance. */
+const FIRST_HALF_EASING = { upTo200: 1.05, longer: 1.03 };
 /** How far off that a best must be before it says something. */
 const DOUBLING_MARGIN = 0.04;
 /** The next step to aim for, as a part of the best. */
 const NEXT_STEP = 0.01;
 
-/** The trend of the most swum event that has one. */
+/** The most swum event that is getting faster, since good news opens best; else the most swum. */
 export function trendTip({ name, isChild, swims, recent }: Subject): Tip | undefined {
-  const [trend] = commonestFirst(recent, eventKey).flatMap(([swim]) => trendOf(swims, swim) ?? []);
+  const trends = commonestFirst(recent, eventKey).flatMap(([swim]) => trendOf(swims, swim) ?? []);
+  const trend = trends.find(({ direction }) => direction === 'faster') ?? trends[0];
   const best = trend && bestOf(swims, trend.event);
   if (!best) return undefined;
   const event = eventInProse(best);
@@ -29,10 +30,10 @@ export function trendTip({ name, isChild, swims, recent }: Subject): Tip | undef
       'Level spells are a normal part of improving.',
     ],
     slower: [
-      `${name} has been a little off the best in the ${event}.`,
+      `${name} has not been quite as quick lately in the ${event}.`,
       isChild
         ? 'Times go up and down while children grow, so praise the effort and keep it fun.'
-        : 'That is common in hard training; good sleep and an easier few days before a meet often help.',
+        : 'Every swimmer has such spells; good sleep and an easier few days before a meet often help.',
     ],
   }[trend.direction];
   return {
@@ -49,7 +50,8 @@ export function doublingTip({ name, isChild, swims, recent }: Subject): Tip | un
   const pairs = recentBests.flatMap((long) => {
     const short = bestOf(recentBests, { ...long, distance: long.distance / 2 });
     if (!short) return [];
-    const expectedMs = short.totalMs * FIRST_HALF_EASING * (1 + usualHalves(long)[1]);
+    const easing = FIRST_HALF_EASING[long.distance <= 200 ? 'upTo200' : 'longer'];
+    const expectedMs = short.totalMs * easing * (1 + usualHalves(long)[1]);
     return [{ short, long, expectedMs, off: long.totalMs / expectedMs - 1 }];
   });
   const [pair] = pairs.sort((a, b) => Math.abs(b.off) - Math.abs(a.off));

@@ -45,7 +45,7 @@ export function figureOf(phase: Phase, { every, times }: EvenLaps): string {
   const middle = times.slice(1, -1);
   if (phase === 'turn') {
     const stepMs = (lastMs - sum(middle.slice(0, 1))) / middle.length;
-    return `later ${every}s were on average ${comparedWith(stepMs, 0, 'the one before')}`;
+    return `later ${every}s were each, on average, ${comparedWith(stepMs, 0, 'the one before')}`;
   }
   const [end, endMs] = phase === 'start' ? ['first', firstMs] : ['last', lastMs];
   return `${end} ${every} was ${comparedWith(endMs, mean(middle), 'the pace in the middle')}`;

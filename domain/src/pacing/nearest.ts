@@ -16,12 +16,17 @@ function nearest<T>(rows: readonly T[], wanted: number, sizeOf: (row: T) => numb
   return [first, ...rest];
 }
 
+export interface NearestNorms extends LapNorms {
+  /** How many middle laps the row's own race has. */
+  middleLaps: number;
+}
+
 /** The stroke's row with the nearest split interval, and then the nearest number of laps. */
-export function nearestLapNorms(stroke: Stroke, laps: number, every: number): LapNorms {
+export function nearestLapNorms(stroke: Stroke, laps: number, every: number): NearestNorms {
   const sameInterval = nearest(MANY_LAP_NORMS[stroke], every, ([, interval]) => interval);
   const [row] = nearest(sameInterval, laps, ([distance, interval]) => distance / interval);
-  const [, , firstToMiddle, lastToMiddle, nextToPrevious] = row;
-  return { firstToMiddle, lastToMiddle, nextToPrevious };
+  const [distance, interval, firstToMiddle, lastToMiddle, nextToPrevious] = row;
+  return { firstToMiddle, lastToMiddle, nextToPrevious, middleLaps: distance / interval - 2 };
 }
 
 export function nearestTwoLapNorm(stroke: Stroke, every: number): UsualRange {

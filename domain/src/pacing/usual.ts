@@ -18,9 +18,13 @@ function scaledTo(total: number, weights: readonly number[]): number[] {
 function medianLaps(stroke: Stroke, laps: number, every: number): number[] {
   if (laps === 1) return [1];
   if (laps === 2) return [1, nearestTwoLapNorm(stroke, every)[1]];
-  const { firstToMiddle, lastToMiddle, nextToPrevious } = nearestLapNorms(stroke, laps, every);
+  const { firstToMiddle, lastToMiddle, nextToPrevious, middleLaps } = nearestLapNorms(
+    stroke,
+    laps,
+    every,
+  );
   const middleCount = laps - 2;
-  const second = lastToMiddle[1] / nextToPrevious[1] ** middleCount;
+  const second = lastToMiddle[1] / nextToPrevious[1] ** middleLaps;
   const middle = Array.from({ length: middleCount }, (_, index) =>
     middleCount === 1 ? 1 : second + (2 * (1 - second) * index) / (middleCount - 1),
   );

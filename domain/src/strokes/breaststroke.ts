@@ -1,6 +1,6 @@
 import { lapsOf } from '../laps';
+import { nearestLapNorms } from '../pacing/nearest';
 import { evenLaps } from '../pacing/ratios';
-import { usualRatios } from '../pacing/usual';
 import type { Performance } from '../records/swim';
 import { formatTime } from '../time/format';
 import { dropOffFact, paceFact, readOutOf } from './facts';
@@ -17,8 +17,9 @@ function evennessFact(swim: Performance): ReadOutFact | undefined {
   if (later.length < 2) return undefined;
   const quickest = Math.min(...later);
   const slowest = Math.max(...later);
-  const [, median, p90] = usualRatios(swim, every).nextToPrevious;
-  const within = (drift: number): boolean => slowest <= quickest * drift ** (later.length - 1);
+  const { nextToPrevious, middleLaps } = nearestLapNorms(swim.stroke, later.length + 1, every);
+  const [, median, p90] = nextToPrevious;
+  const within = (drift: number): boolean => slowest <= quickest * drift ** middleLaps;
   const spread = within(p90) ? 'A usual spread' : 'A wider spread than usual';
   return {
     label: 'Later laps',
@@ -51,7 +52,7 @@ export const breaststroke = singleStroke({
       drill: 'build to a sprint and touch with both hands at full stretch',
     },
     technique: {
-      cue: 'pull, breathe, kick, glide, with the hands forward before the kick',
+      cue: 'keep the rhythm of pull, breathe, kick and glide',
       drill: 'two kicks to each pull',
     },
   },

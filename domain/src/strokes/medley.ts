@@ -69,7 +69,7 @@ export const medley: StrokeGuide = {
     },
     turn: {
       cue: 'finish each stroke right into the wall and find the next rhythm in three strokes',
-      drill: 'from mid-pool, one change each time: Fly to Back, Back to Breast, Breast to Free',
+      drill: 'from mid-pool, the changes from Fly to Back, Back to Breast and Breast to Free',
     },
     finish: {
       cue: 'bring the legs in straight after the breaststroke and build the freestyle',
@@ -77,7 +77,7 @@ export const medley: StrokeGuide = {
     },
     technique: {
       cue: 'keep the butterfly relaxed and work the middle two strokes',
-      drill: 'one stroke each time, in medley order, counting strokes',
+      drill: 'each stroke in medley order, counting strokes a length',
     },
   },
 };
