@@ -16,7 +16,7 @@ function nearest<T>(rows: readonly T[], wanted: number, sizeOf: (row: T) => numb
   return [first, ...rest];
 }
 
-export interface NearestNorms extends LapNorms {
+interface NearestNorms extends LapNorms {
   /** How many middle laps the row's own race has. */
   middleLaps: number;
 }

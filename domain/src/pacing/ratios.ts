@@ -12,7 +12,7 @@ export function mean(values: readonly number[]): number {
 }
 
 /** Lap times at one interval, or undefined when a wall is missing or a lap took no time. */
-export function lapTimesEvery(swim: Performance, every: number): number[] | undefined {
+function lapTimesEvery(swim: Performance, every: number): number[] | undefined {
   if (swim.distance % every !== 0) return undefined;
   const times: number[] = [];
   for (let from = 0; from < swim.distance; from += every) {

@@ -3,7 +3,7 @@ import type { Performance } from '../records/swim';
 import { formatGap, formatTime, truncateToHundredths } from '../time/format';
 import type { ReadOutCell, ReadOutTable } from './types';
 
-export interface Stretch {
+interface Stretch {
   label: string;
   from: number;
   to: number;
