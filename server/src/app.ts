@@ -8,8 +8,11 @@ import type { Context } from './context';
 import { acceptJson } from './http/bodies';
 import { Refused, sendRefusal } from './http/refusal';
 import { SECURITY_HEADERS, serveWebBuild } from './http/web';
+import { shareRoutes } from './shares/routes';
 import { signInRoutes } from './sign-in/routes';
 import { requireSession } from './sign-in/sessions';
+import { swimmerRoutes } from './swimmers/routes';
+import { syncRoutes } from './sync/routes';
 
 export async function buildApp(context: Context): Promise<FastifyInstance> {
   const { db, settings } = context;
@@ -41,6 +44,9 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     await api.register(async (signedIn) => {
       requireSession(signedIn, db);
       accountRoutes(signedIn, context);
+      syncRoutes(signedIn, context);
+      swimmerRoutes(signedIn, context);
+      shareRoutes(signedIn, context);
     });
   });
   return app;

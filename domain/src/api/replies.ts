@@ -1,3 +1,4 @@
+import type { Swimmer } from '../records/swimmer';
 import type { TrainingSession } from '../records/trainingPlan';
 import type { Subscription } from '../subscription';
 
@@ -34,6 +35,11 @@ export interface SocialLoginBegun {
   url: string;
   /** Stays in the app, and is sent again with the code that the browser brings back. */
   secret: string;
+}
+
+/** `GET /swimmers`: the caller's own, and those shared with the caller. */
+export interface SwimmerListing {
+  swimmers: (Swimmer & { shared: boolean })[];
 }
 
 export interface Share {

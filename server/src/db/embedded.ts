@@ -54,7 +54,7 @@ export async function openEmbedded(dataDir: string, migrationsFolder: string): P
     },
     async close() {
       await client.close();
-      unlock();
+      await unlock();
     },
   };
 }

@@ -82,7 +82,8 @@ export interface Receipt {
   phoneMs: number;
   /** The record's version after the change. */
   version: number;
-  conflict?: 'won' | 'lost';
+  /** It lost a conflict, and so wrote nothing. */
+  lost?: true;
 }
 
 /** Every synced record. The server filters by owner, swimmer and meet only, so the rest is JSON. */
@@ -159,4 +160,3 @@ export const photos = pgTable('photos', {
 
 export type UserRow = typeof users.$inferSelect;
 export type RecordRow = typeof records.$inferSelect;
-export type ShareRow = typeof shares.$inferSelect;

@@ -1,0 +1,53 @@
+import { type PulledChange, SYNC_BATCH_LIMIT, type SyncReply } from '@swim/domain/api/sync';
+
+import type { Db } from '../db/database';
+import type { UserRow } from '../db/schema';
+import { followingsOf } from '../swimmers/access';
+import { type Positions, writeCursor } from './cursor';
+import { type FeedEntry, readOwnFeed, readSharedFeed, type Span } from './feeds';
+
+interface Feed {
+  key: string;
+  lastSeq: number;
+  read(span: Span): Promise<FeedEntry[]>;
+}
+
+/**
+ * One page of what is new. An owner's `seq`s commit in order, and `lastSeq` is read before the
+ * records, so nothing at or below it can still turn up: the cursor misses nothing.
+ */
+export async function pull(
+  db: Db,
+  user: UserRow,
+  from: Positions,
+): Promise<Omit<SyncReply, 'results'>> {
+  const followings = await followingsOf(db, user);
+  const sharedSwimmerIds = followings.map(({ swimmerId }) => swimmerId);
+  const feeds: Feed[] = [
+    { key: user.id, lastSeq: user.lastSeq, read: (span) => readOwnFeed(db, user.id, span) },
+    ...followings.map(({ shareId, swimmerId, lastSeq }) => ({
+      key: shareId,
+      lastSeq,
+      read: (span: Span) => readSharedFeed(db, swimmerId, sharedSwimmerIds, span),
+    })),
+  ];
+
+  const changes: PulledChange[] = [];
+  const reached: Positions = new Map();
+  let more = false;
+  for (const { key, lastSeq, read } of feeds) {
+    // A phone is ahead of the server only after a restore from a backup. It then starts over.
+    const claimed = from.get(key) ?? 0;
+    const after = claimed > lastSeq ? 0 : claimed;
+    reached.set(key, after);
+    if (more || after === lastSeq) continue;
+
+    const room = SYNC_BATCH_LIMIT - changes.length;
+    const entries = await read({ after, upTo: lastSeq, limit: room + 1 });
+    const page = entries.slice(0, room);
+    changes.push(...page.map(({ change }) => change));
+    more = entries.length > room;
+    reached.set(key, more ? (page.at(-1)?.seq ?? after) : lastSeq);
+  }
+  return { changes, cursor: writeCursor(reached), more, sharedSwimmerIds };
+}
