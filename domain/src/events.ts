@@ -19,6 +19,9 @@ export interface Pool {
   longestRace: number;
 }
 
+/** The course that a new race or meet starts with, by the Units setting. */
+export const DEFAULT_COURSE: Record<Pool['unit'], Course> = { m: 'SCM', yd: 'SCY' };
+
 export const POOLS: Record<Course, Pool> = {
   SCM: { name: '25 m pool', length: 25, unit: 'm', metresPerUnit: 1, longestRace: 1500 },
   LCM: { name: '50 m pool', length: 50, unit: 'm', metresPerUnit: 1, longestRace: 1500 },

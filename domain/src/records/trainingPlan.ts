@@ -4,7 +4,7 @@ import { baseFields, dateField, idField, lineField, wholeField } from './fields'
 
 export const trainingSessionSchema = z.object({
   /** Days after `weekStart`, which is a Monday. */
-  day: wholeField('The day', 0, 7),
+  day: wholeField('The day', 0, 6),
   focus: lineField('a focus', 120),
   sets: z.array(lineField('a set', 240)).max(20),
   done: z.boolean().default(false),
