@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import { type Lettering, lettering, palette, type Tint } from '@/theme';
+
+interface Props extends TextProps {
+  /** A label or detail is quiet unless tinted; all else is in the text colour. */
+  look?: Lettering;
+  tint?: Tint;
+  align?: 'center' | 'right';
+}
+
+/** Type that is large already grows less with the system's font size, so that it still fits. */
+const MOST_GROWTH: Partial<Record<Lettering, number>> = {
+  hugeFigure: 1,
+  largeFigure: 1.3,
+  title: 1.4,
+};
+
+export function AppText({ look = 'body', tint, align, style, ...rest }: Props): ReactElement {
+  const color = palette[tint ?? (look === 'label' || look === 'detail' ? 'quiet' : 'text')];
+  return (
+    <Text
+      maxFontSizeMultiplier={MOST_GROWTH[look] ?? 2}
+      style={[lettering[look], { color, textAlign: align, flexShrink: 1 }, style]}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,7 @@
+import './lib/zodWithoutEval';
+
+import { registerRootComponent } from 'expo';
+
+import { App } from './App';
+
+registerRootComponent(App);

@@ -1,0 +1,12 @@
+import { format, isThisYear, parseISO } from 'date-fns';
+
+/** The phone's calendar day of an instant, as `YYYY-MM-DD`. */
+export function localDay(instant: string | number): string {
+  return format(new Date(instant), 'yyyy-MM-dd');
+}
+
+/** `16 Jan`, with the year when it is not this one. Takes an instant or a `YYYY-MM-DD` day. */
+export function shortDate(iso: string): string {
+  const date = parseISO(iso);
+  return format(date, isThisYear(date) ? 'd MMM' : 'd MMM yyyy');
+}

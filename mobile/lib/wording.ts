@@ -1,0 +1,4 @@
+/** `1 swim`, `3 swims` */
+export function countOf(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}

@@ -1,0 +1,58 @@
+import { DefaultTheme, type InitialState, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ComponentType, type ReactElement, useState } from 'react';
+
+import type { StackRoutes, TabRoutes } from '@/lib/routes';
+import { useAccountStore } from '@/store/hooks';
+import { palette } from '@/theme';
+
+import { accountScreens } from './accountScreens';
+import { captureScreens } from './captureScreens';
+import { progressScreens } from './progressScreens';
+import { proScreens } from './proScreens';
+import { Tabs } from './Tabs';
+
+const { Navigator, Screen } = createNativeStackNavigator<StackRoutes>();
+
+const SCREENS = Object.entries({
+  Tabs,
+  ...captureScreens,
+  ...progressScreens,
+  ...proScreens,
+  ...accountScreens,
+}) as [keyof StackRoutes, ComponentType][];
+
+const THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: palette.page, primary: palette.text },
+};
+
+export function AccountNavigator({ firstTab }: { firstTab: keyof TabRoutes }): ReactElement {
+  const store = useAccountStore();
+  const [initialState] = useState((): InitialState => {
+    const { race, draft } = store.getState().capture;
+    const interrupted = draft ? [{ name: 'Review' }] : race ? [{ name: 'Watch' }] : [];
+    return { routes: [{ name: 'Tabs', params: { screen: firstTab } }, ...interrupted] };
+  });
+  return (
+    <NavigationContainer
+      theme={THEME}
+      initialState={initialState}
+      documentTitle={{ enabled: false }}
+    >
+      <Navigator
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          ...((route.name === 'Watch' || route.name === 'Review') && {
+            gestureEnabled: false,
+            animation: 'none',
+          }),
+        })}
+      >
+        {SCREENS.map(([name, component]) => (
+          <Screen key={name} name={name} component={component} />
+        ))}
+      </Navigator>
+    </NavigationContainer>
+  );
+}

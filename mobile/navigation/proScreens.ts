@@ -1,0 +1,3 @@
+import type { PushedScreens } from './types';
+
+export const proScreens: PushedScreens = {};

@@ -1,0 +1,3 @@
+import type { StartService } from '../types';
+
+export const startReminders: StartService = () => ({ stop: () => undefined });
