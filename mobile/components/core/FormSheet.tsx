@@ -54,8 +54,9 @@ export function FormSheet({ title, children, onClose, unsaved }: Props): ReactEl
               enableContentPanningGesture={false}
               handleComponent={null}
               backgroundComponent={null}
+              style={styles.sheet}
             >
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled" style={styles.sheet}>
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
                 <View style={[styles.content, { paddingBottom: insets.bottom + measure.gutter }]}>
                   <Stack across="spread">
                     <AppText role="heading" look="section">
@@ -88,6 +89,7 @@ const styles = StyleSheet.create({
   scrim: { flex: 1, alignItems: 'center', backgroundColor: palette.scrim },
   column: { flex: 1, width: '100%', maxWidth: measure.column },
   sheet: {
+    overflow: 'hidden',
     backgroundColor: palette.page,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
