@@ -4,10 +4,12 @@ import { sql } from 'drizzle-orm';
 import Fastify, { type FastifyInstance } from 'fastify';
 
 import { accountRoutes } from './account/routes';
+import { coachingRoutes } from './coaching/routes';
 import type { Context } from './context';
 import { acceptJson } from './http/bodies';
 import { Refused, sendRefusal } from './http/refusal';
 import { SECURITY_HEADERS, serveWebBuild } from './http/web';
+import { scoreboardRoutes } from './scoreboard/routes';
 import { shareRoutes } from './shares/routes';
 import { signInRoutes } from './sign-in/routes';
 import { requireSession } from './sign-in/sessions';
@@ -47,6 +49,8 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
       syncRoutes(signedIn, context);
       swimmerRoutes(signedIn, context);
       shareRoutes(signedIn, context);
+      coachingRoutes(signedIn, context);
+      await signedIn.register((scope) => scoreboardRoutes(scope, context));
     });
   });
   return app;
