@@ -1,3 +1,5 @@
+import { PaywallScreen } from '@/screens/PaywallScreen';
+
 import type { PushedScreens } from './types';
 
-export const proScreens: PushedScreens = {};
+export const proScreens: PushedScreens = { Paywall: PaywallScreen };

@@ -1,0 +1,20 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { unwrap, wrap } from './format';
+
+export interface AccountValue<T> {
+  read(): Promise<T | undefined>;
+  write(value: T): Promise<void>;
+}
+
+/** One small value outside the store. Its key puts it among those that `eraseAccount` removes. */
+export function accountValue<T extends object>(userId: string, name: string): AccountValue<T> {
+  const key = `${userId}/${name}`;
+  return {
+    async read() {
+      const text = await AsyncStorage.getItem(key);
+      return text === null ? undefined : unwrap<T>(text);
+    },
+    write: (value) => AsyncStorage.setItem(key, wrap(value)),
+  };
+}

@@ -1,0 +1,49 @@
+import { type ReactElement, useState } from 'react';
+
+import { ActionButton } from '@/components/core/ActionButton';
+import { AppText } from '@/components/core/AppText';
+import { Page } from '@/components/core/Page';
+import { Tiles } from '@/components/core/Tiles';
+import { Offers } from '@/components/paywall/Offers';
+import { PlanComparison } from '@/components/paywall/PlanComparison';
+import { PlanStatus } from '@/components/paywall/PlanStatus';
+import { useBack } from '@/hooks/useBack';
+import { usePurchase } from '@/hooks/usePurchase';
+import { useTier } from '@/hooks/useTier';
+import type { SimulatedPayment } from '@/services/billing/localBilling';
+import { useAccountState } from '@/store/hooks';
+
+const PAYMENTS = [
+  { value: 'success', label: 'Succeeds' },
+  { value: 'cancel', label: 'Cancels' },
+  { value: 'failure', label: 'Fails' },
+] as const;
+
+export function PaywallScreen(): ReactElement {
+  const isFree = useTier() === 'free';
+  const trialUsed = useAccountState((state) => state.account.trialUsed);
+  const [payment, setPayment] = useState<SimulatedPayment>('success');
+  const purchasing = usePurchase(payment);
+  return (
+    <Page
+      label="Free and Pro"
+      title={isFree ? 'Go Pro' : 'You have Pro'}
+      leave={useBack()}
+      footer={<Offers purchasing={purchasing} />}
+    >
+      <PlanStatus />
+      <AppText tint="quiet">
+        Billing is simulated: no money is taken, and nothing renews by itself.
+        {isFree && trialUsed && ' Your free trial has ended.'}
+      </AppText>
+      <PlanComparison />
+      <ActionButton
+        look="outline"
+        label="Restore"
+        busy={purchasing.pending === 'restore'}
+        onPress={() => purchasing.run('restore')}
+      />
+      <Tiles label="Simulated payment" choices={PAYMENTS} value={payment} onChange={setPayment} />
+    </Page>
+  );
+}
