@@ -36,9 +36,7 @@ function nameParts(name: string, spellings: Record<string, string> = {}): string
   const spaced = name
     .normalize('NFC')
     .replace(/['’`]/g, '')
-    // Recognition takes a capital I for a small L: "lsla", "lvanova".
-    .replace(/(^|[\s,])l(?=[b-df-gkm-np-tv-xz])/g, '$1I')
-    .replace(/(\p{Ll}{3})(\p{Lu})|(\p{Lu}{2})(\p{Lu}\p{Ll})/gu, '$1$3 $2$4');
+    .replace(/(\p{Ll}{2})(\p{Lu})|(\p{Lu}{2})(\p{Lu}\p{Ll})/gu, '$1$3 $2$4');
   return respell(respell(spaced.toLowerCase(), spellings), PLAIN_SPELLINGS)
     .normalize('NFD')
     .replace(/\p{M}/gu, '')
@@ -85,12 +83,20 @@ function fitOfParts(shown: string[], known: string[]): number {
   return board === first || families.some(isCutShort) ? FIT.hint : FIT.none;
 }
 
+function givenNameFirst(name: string): string {
+  return name.split(',').reverse().join(' ');
+}
+
 function fitOf(shown: string, known: string): number {
-  const board = nameParts(shown);
-  return Math.max(
-    fitOfParts(board, nameParts(known)),
-    fitOfParts(board, nameParts(known, SPELT_OUT)),
+  const board = nameParts(givenNameFirst(shown));
+  const own = givenNameFirst(known);
+  const fit = Math.max(
+    fitOfParts(board, nameParts(own)),
+    fitOfParts(board, nameParts(own, SPELT_OUT)),
   );
+  // "James, Oliver" is probably not the James whom the app knows by one name.
+  const isFamilyName = shown.includes(',') && board[0] !== nameParts(own)[0];
+  return fit === FIT.partOfName && isFamilyName ? FIT.hint : fit;
 }
 
 /**

@@ -1,5 +1,5 @@
 import { cluster, median } from './numbers';
-import type { Area, Quad } from './picture';
+import { type Area, distance, type Quad } from './picture';
 
 function bounds(quad: Quad): Area {
   const [xs, ys] = [quad.map(({ x }) => x), quad.map(({ y }) => y)];
@@ -37,7 +37,10 @@ function joined(cells: Area[], gap: number): Area[] {
  * line has a lone digit.
  */
 export function cellsByLine(boxes: Quad[]): Area[][] {
-  const areas = boxes.map(bounds);
+  // A word that still slopes is on a row that may not be level with its lane.
+  const isLevel = ([a, b, , d]: Quad): boolean =>
+    distance(a, b) < 2 * distance(a, d) || Math.abs(b.y - a.y) < 0.12 * distance(a, b);
+  const areas = boxes.filter(isLevel).map(bounds);
   const wide = areas.filter((area) => widthOf(area) > 1.4 * heightOf(area));
   const height = median(wide.map(heightOf));
   const narrow = areas.filter((area) => !wide.includes(area) && widthOf(area) < 2 * height);
@@ -48,7 +51,11 @@ export function cellsByLine(boxes: Quad[]): Area[][] {
     }),
   );
 
-  return cluster(wide, middleOf, height * 0.35).map((line) => {
+  // Rows that have run together would pair a name with another swimmer's time.
+  const lines = cluster(wide, middleOf, height * 0.35).filter(
+    (line) => Math.max(...line.map(middleOf)) - Math.min(...line.map(middleOf)) < height * 0.9,
+  );
+  return lines.map((line) => {
     const top = median(line.map((area) => area.top));
     const bottom = median(line.map((area) => area.bottom));
     const middle = (top + bottom) / 2;

@@ -43,7 +43,8 @@ async function ask(worker: ChildProcess, image: Buffer, limitMs: number): Promis
   const timer = setTimeout(() => settled.abort(), limitMs);
   const { signal } = settled;
   try {
-    worker.send(image);
+    // Without a callback, a worker that dies mid-message raises an error that nothing catches.
+    worker.send(image, () => undefined);
     const [reply] = await Promise.race([
       once(worker, 'message', { signal }),
       once(worker, 'exit', { signal }).then(() => {

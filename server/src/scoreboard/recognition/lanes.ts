@@ -1,11 +1,14 @@
 import { bestBy, cluster, median } from './numbers';
-import { asDigits, type Word } from './words';
+import { asDigits } from './times';
+import type { Word } from './words';
 
 type Lanes = (number | undefined)[];
 
 export interface Entry {
   words: Word[];
   timeMs: number | null;
+  /** The same for the entries under one title. */
+  heat: number;
 }
 
 const HIGHEST_LANE = 10;
@@ -23,10 +26,8 @@ export function centreOf({ left, right }: Word): number {
 
 function laneNumber({ text, confidence }: Word): number | undefined {
   const digits = /^(?:lane|ln|L)?\(?(\w{1,2})[.):]?$/i.exec(text)?.[1] ?? '-';
-  const lane = Number(asDigits(digits));
-  // A lone letter is an initial as often as a misread digit.
-  const plausible = /\d/.test(digits) || /^[Il]$/.test(digits);
-  return plausible && confidence > 0.5 && lane <= HIGHEST_LANE ? lane : undefined;
+  const lane = Number(asDigits(digits).replace('S', '5').replace('Z', '2'));
+  return confidence > 0.4 && lane <= HIGHEST_LANE ? lane : undefined;
 }
 
 /** The share of pairs of swimmers in which the lower number has the faster time. */
@@ -54,15 +55,18 @@ function mended(lanes: Lanes, entries: Entry[]): Lanes {
   const read = offsets.filter((offset) => !Number.isNaN(offset));
   const votes = (offset: number): number => read.filter((other) => other === offset).length;
   const offset = bestBy(read, votes) ?? 0;
-  if (votes(offset) < Math.max(2, read.length * 0.6)) return lanes;
+  if (votes(offset) < Math.max(2, read.length * 0.7)) return lanes;
 
-  const agrees = offsets.map((other) => other === offset);
   return lanes.map((lane, index) => {
     const counted = (slots[index] ?? 0) + offset;
-    const enclosed = agrees.indexOf(true) < index && index < agrees.lastIndexOf(true);
-    const repeated = lanes.filter((other) => other === lane).length > 1;
-    const trusted = lane !== undefined && !enclosed && !repeated;
-    return trusted || counted < 0 || counted > HIGHEST_LANE ? lane : counted;
+    const isTaken = (number: number): boolean =>
+      lanes.some((other, at) => at !== index && other === number);
+    if (lane !== undefined && !isTaken(lane)) return lane;
+    // A line just above or below the lanes may be a record or a clock. Pools end on an even lane.
+    const isEnclosed = offsets.indexOf(offset) < index && index < offsets.lastIndexOf(offset);
+    const isLastLane = index > offsets.lastIndexOf(offset) && [6, 8, 10].includes(counted);
+    const isOuterLane = (counted === 1 || isLastLane) && entries[index]?.timeMs !== null;
+    return isEnclosed || isOuterLane ? counted : undefined;
   });
 }
 
@@ -78,7 +82,9 @@ export function findLanes(entries: Entry[], headings: Word[]): Lanes {
       const word = words.find((candidate) => column.includes(candidate));
       return word && laneNumber(word);
     });
-    return { centre, heading, lanes, variety: new Set(column.map(laneNumber)).size };
+    // Letters pass for digits only in a column of digits, or initials would make one.
+    const variety = new Set(column.filter(({ text }) => /\d/.test(text)).map(laneNumber)).size;
+    return { heading, lanes, variety };
   });
 
   const candidates = columns.filter(
@@ -90,5 +96,11 @@ export function findLanes(entries: Entry[], headings: Word[]): Lanes {
     const places = likenessToPlaces(column.lanes, entries) > 0.93 ? 2 : 0;
     return headed - places + column.variety / entries.length - candidates.indexOf(column) * 0.4;
   });
-  return best ? mended(best.lanes, entries) : [];
+  if (!best) return [];
+  return cluster([...entries.entries()], ([, { heat }]) => heat, 0).flatMap((heat) =>
+    mended(
+      heat.map(([index]) => best.lanes[index]),
+      heat.map(([, entry]) => entry),
+    ),
+  );
 }

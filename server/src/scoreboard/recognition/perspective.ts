@@ -12,8 +12,16 @@ function offsetOf({ slope, spread }: Fan, { x, y }: Point): number {
   return (y - slope * x) / (1 + spread * x);
 }
 
-function between(a: Point, b: Point): Point {
-  return { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 };
+function between(a: Point, b: Point, share = 0.5): Point {
+  return { x: a.x + (b.x - a.x) * share, y: a.y + (b.y - a.y) * share };
+}
+
+/** A box's centre or, for a column of digits taken as one tall word, its first and last digit. */
+function digitCentres([a, b, c, d]: Quad, height: number): Point[] {
+  const [top, bottom] = [between(a, b), between(c, d)];
+  const share = height / 2 / distance(top, bottom);
+  if (share > 0.3) return [between(top, bottom)];
+  return [between(top, bottom, share), between(bottom, top, share)];
 }
 
 function swap({ x, y }: Point): Point {
@@ -34,15 +42,13 @@ function alignment(fan: Fan, points: Point[], tolerance: number): number {
 
 function bestFan(slopes: number, spreads: number, score: (fan: Fan) => number): Fan {
   const STEPS = 40;
-  let best = { fan: { slope: 0, spread: 0 }, score: -Infinity };
+  let best = { fan: { slope: 0, spread: 0 }, score: 0 };
   for (let i = -STEPS; i <= STEPS; i++) {
     for (let j = -STEPS; j <= STEPS; j++) {
       const fan = { slope: (slopes * i) / STEPS, spread: (spreads * j) / STEPS };
       // Where the text does not decide, the picture is left as it is.
       const value = score(fan) * (1 - (0.04 * (i * i + j * j)) / STEPS ** 2);
-      if (value > best.score || (value === best.score && i === 0 && j === 0)) {
-        best = { fan, score: value };
-      }
+      if (value > best.score) best = { fan, score: value };
     }
   }
   return best.fan;
@@ -75,9 +81,15 @@ export function textOutline(boxes: Quad[]): Quad {
   const reach = Math.max(...corners.map(({ x, y }) => Math.hypot(x, y)));
   const starts = guides.map(([a, , , d]) => level(between(a, d)));
   const ends = guides.map(([, b, c]) => level(between(b, c)));
-  const middles = boxes.map(([a, , c]) => level(between(a, c)));
+  const middles = boxes.flatMap((box) => digitCentres(box, height)).map(level);
   const rowPoints = [...starts, ...ends, ...middles];
-  const rows = bestFan(0.12, 0.4 / reach, (fan) => alignment(fan, rowPoints, height * 0.3));
+  const rows = bestFan(0.12, 0.4 / reach, (fan) => {
+    // A fan that joins each time to the next lane lines up nearly as much, but crosses the words.
+    const along = starts.map((start, index) =>
+      alignment(fan, [start, ends[index] ?? start], height * 0.2),
+    );
+    return alignment(fan, rowPoints, height * 0.3) + 3 * sum(along);
+  });
   const edges = [starts.map(swap), ends.map(swap), middles.map(swap)];
   const columns = bestFan(0.3, 0.3 / reach, (fan) =>
     sum(edges.map((edge) => alignment(fan, edge, height * 0.3))),

@@ -23,7 +23,7 @@ export function distance(a: Point, b: Point): number {
 }
 
 export function edit({ data, width, height, channels }: Image): Sharp {
-  return sharp(data, { raw: { width, height, channels: channels as 1 | 3 } });
+  return sharp(data, { raw: { width, height, channels: channels as 3 } });
 }
 
 export async function render(pipeline: Sharp): Promise<Image> {
@@ -57,21 +57,4 @@ export function cropQuad(picture: Image, quad: Quad): Image {
   const crop = picture.cropRotated(quad);
   // The library takes a tall crop for vertical Chinese text, and turns it.
   return crop.width === width ? crop : crop.rotateClockwise();
-}
-
-/** Dark text on white at full contrast, from the colour channel that shows the text best. */
-export async function asPrint(crop: Image): Promise<Image> {
-  const channels = [0, 1, 2].map((channel) => {
-    const values = crop.data.filter((_, index) => index % 3 === channel);
-    const sorted = Uint8Array.from(values).sort();
-    const at = (share: number): number => sorted[Math.floor(share * sorted.length)] ?? 0;
-    return { values, dark: at(0.02), middle: at(0.5), light: at(0.98) };
-  });
-  const { values, dark, middle, light } = channels.reduce((best, next) =>
-    next.light - next.dark > best.light - best.dark ? next : best,
-  );
-  const [ink, ground] = light - middle > middle - dark ? [light, dark] : [dark, light];
-  const gain = 255 / (Math.sign(ground - ink) * Math.max(Math.abs(ground - ink), 24) || 1);
-  const print = Uint8ClampedArray.from(values, (value) => 255 + (value - ground) * gain);
-  return render(edit(new Image(crop.width, crop.height, 1, new Uint8Array(print.buffer))));
 }

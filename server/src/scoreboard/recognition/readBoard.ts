@@ -3,54 +3,65 @@ import type { Image } from 'paddleocr';
 
 import { cellsByLine } from './cells';
 import { flatten } from './flatten';
-import type { Look, Models } from './models';
-import { type Area, asPrint, cropArea } from './picture';
+import type { Models } from './models';
+import { type Area, cropArea } from './picture';
 import { assembleRows } from './rows';
-import { boardTime, looksLikeTime, toWords, type Word } from './words';
+import type { Look } from './textLine';
+import { agreedTime, looksLikeTime, withTimesJoined } from './times';
+import { toWords, type Word } from './words';
 
-/** The text height, in pixels, at which the detector sees words and lone digits best. */
-const DETECTED_HEIGHT = 32;
-const LONGEST_DETECTED_SIDE = 1440;
-const FIRST_LOOK: Look = { blur: 0.8 };
-const SECOND_LOOKS: Look[] = [{ stretch: 1.4, blur: 1.5 }, { stretch: 1.2 }, { blur: 2 }];
-const SURE = 0.9;
+type Read = (area: Area, look: Look) => Promise<Word[]>;
 
-async function readWords(models: Models, picture: Image, cell: Area, look: Look): Promise<Word[]> {
-  return toWords(await models.read(await asPrint(cropArea(picture, cell)), look), cell);
+/** A lone digit gives the model no context, so a doubtful one gets a second look. */
+async function readCell(read: Read, cell: Area, blur: number): Promise<Word[]> {
+  const words = await read(cell, { blur });
+  const certainty = (reading: Word[]): number => reading[0]?.confidence ?? 0;
+  const isNarrow = cell.right - cell.left < 1.6 * (cell.bottom - cell.top);
+  if (!isNarrow || certainty(words) > 0.9) return words;
+  const again = await read(cell, { blur: blur + 1, stretch: 1.3 });
+  return certainty(again) > certainty(words) ? again : words;
 }
 
-/** A time counts when two looks are sure of it and no look is sure of another. */
-function agreedTime(readings: Word[]): number | null {
-  const sure = readings.flatMap(({ text, confidence }) =>
-    confidence >= SURE ? (boardTime(text) ?? []) : [],
-  );
-  return sure.length >= 2 && new Set(sure).size === 1 ? (sure[0] ?? null) : null;
-}
-
-async function readCell(models: Models, picture: Image, cell: Area): Promise<Word[]> {
-  const words = await readWords(models, picture, cell, FIRST_LOOK);
-  const times = words.filter(({ text }) => looksLikeTime(text));
-  if (times.length === 0) return words;
-  const others: Word[] = [];
-  for (const look of SECOND_LOOKS) others.push(...(await readWords(models, picture, cell, look)));
-  for (const time of times) {
-    const same = others.filter(({ left, right }) => left < time.right && time.left < right);
-    time.timeMs = agreedTime([time, ...same]);
-  }
-  return words;
+async function checkTime(
+  read: Read,
+  time: Word,
+  line: Word[],
+  blur: number,
+): Promise<number | null> {
+  const [before, after] = [line[line.indexOf(time) - 1], line[line.indexOf(time) + 1]];
+  const height = time.bottom - time.top;
+  // Reaches past the box, which can stop short of a thin 1.
+  const area = {
+    ...time,
+    left: Math.max(time.left - height * 0.7, before ? (before.right + time.left) / 2 : 0),
+    right: Math.min(time.right + height * 0.7, after ? (time.right + after.left) / 2 : Infinity),
+  };
+  const looks = [
+    { blur: blur + 0.6, stretch: 1.2 },
+    { blur, stretch: 1.5 },
+    { blur: blur + 1, stretch: 0.9 },
+  ];
+  const readings = [time];
+  for (const look of looks) readings.push(...withTimesJoined(await read(area, look)));
+  return agreedTime(readings);
 }
 
 export async function readBoard(models: Models, photo: Image): Promise<BoardRow[]> {
-  const flat = await flatten(models, photo);
-  if (!flat) return [];
-  const { picture, textHeight } = flat;
-  const side = (Math.max(picture.width, picture.height) * DETECTED_HEIGHT) / textHeight;
-  const boxes = await models.detect(picture, Math.min(side, LONGEST_DETECTED_SIDE));
+  const board = await flatten(models, photo);
+  if (!board) return [];
+  const { picture, boxes, blur } = board;
+  const read: Read = async (area, look) =>
+    toWords(await models.read(cropArea(picture, area), look), area);
+
   const lines: Word[][] = [];
   for (const cells of cellsByLine(boxes)) {
-    const words: Word[] = [];
-    for (const cell of cells) words.push(...(await readCell(models, picture, cell)));
-    lines.push(words);
+    const pieces: Word[] = [];
+    for (const cell of cells) pieces.push(...(await readCell(read, cell, blur)));
+    const line = withTimesJoined(pieces);
+    for (const word of line.filter(({ text }) => looksLikeTime(text))) {
+      word.timeMs = await checkTime(read, word, line, blur);
+    }
+    lines.push(line);
   }
   return assembleRows(lines);
 }

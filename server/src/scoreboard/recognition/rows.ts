@@ -1,39 +1,20 @@
 import type { BoardRow } from '@swim/domain/api/replies';
 
 import { centreOf, type Entry, findLanes, isHeading } from './lanes';
-import { bestBy, median } from './numbers';
+import { nameIn } from './names';
+import { bestBy, cluster, median } from './numbers';
+import { isTime, NO_TIME } from './times';
 import type { Word } from './words';
 
-const TITLE =
-  /^(event|heat|session|record|rec|[WOENCM]R|freestyle|free|backstroke|breaststroke|butterfly|medley)[:#\d]*$/i;
-const NO_TIME = /^(NT|NS|DQ|DSQ|DNS|DNF|SCR)$/;
+const TITLE = /^(event|heat|session|record)([:#\d]|$)|freestyle|stroke|butterfly/i;
+/** Only at the start of a line: further on, these are clubs and a swimmer's own records. */
+const RECORD_MARK = /^(rec|[WOENCM]R):?$/i;
 const FINAL_HEADING = /^(finals?|result)(time)?$/i;
-const LONGEST_NAME = 60;
 
-function isTime({ timeMs }: Word): boolean {
-  return timeMs !== undefined;
-}
-
-function isNamePart(word: Word): boolean {
-  return /\p{L}/u.test(word.text) && !isTime(word) && !NO_TIME.test(word.text);
-}
-
-/** The first run of words: an age, a club or a time stands after a number or a wide gap. */
-function nameIn(words: Word[]): string {
-  const first = words.findIndex((word) => isNamePart(word) && /\p{L}.*\p{L}/u.test(word.text));
-  const run: Word[] = [];
-  for (const word of first < 0 ? [] : words.slice(first)) {
-    const gap = word.left - (run.at(-1) ?? word).right;
-    if (!isNamePart(word) || gap > word.bottom - word.top) break;
-    run.push(word);
-  }
-  return run
-    .map(({ text }) => text)
-    .join(' ')
-    .replace(/0/g, 'O')
-    .replace(/ ?, ?/g, ', ')
-    .slice(0, LONGEST_NAME)
-    .trim();
+function isTitle(words: Word[]): boolean {
+  const end = words.findIndex(isTime);
+  const lead = words.slice(0, end < 0 ? undefined : end);
+  return RECORD_MARK.test(lead[0]?.text ?? '') || lead.some(({ text }) => TITLE.test(text));
 }
 
 /** Beside its final time a row can show a reaction time, a gap, a split or a seed time. */
@@ -56,22 +37,55 @@ function isPlausible(timeMs: number, heat: Entry[]): boolean {
   return times.length < 3 || (ratio > 0.6 && ratio < 1.6);
 }
 
-/** The swimmers' rows among lines of words, which run from top to bottom and left to right. */
-export function assembleRows(lines: Word[][]): BoardRow[] {
-  const isHeader = (words: Word[]): boolean => words.some(isHeading) && !words.some(isTime);
-  const headers = lines.filter((words) => isHeader(words) && !words.some((w) => /\d/.test(w.text)));
-  const headings = headers.flat().filter(isHeading);
-  const finalHeading = headers.flat().find(({ text }) => FINAL_HEADING.test(text));
+/** A printed programme has two or three columns of heats, each ending in its times. */
+function panels(lines: Word[][]): Word[][][] {
+  const words = lines.filter((line) => !isTitle(line)).flat();
+  const times = words.filter((word) => isTime(word) || NO_TIME.test(word.text));
+  const height = median(times.map(({ top, bottom }) => bottom - top));
+  const edges = cluster(times, ({ right }) => right, height)
+    .filter((column) => column.length >= 3)
+    .map((column) => median(column.map(({ right }) => right)) + height / 2);
+  const cuts = edges.filter((edge, index) => {
+    const next = edges[index + 1] ?? edge;
+    const between = words.filter((word) => edge < word.left && word.right < next);
+    return between.filter(({ text }) => /\p{L}{4}/u.test(text)).length >= 3;
+  });
+  return [-Infinity, ...cuts].map((from, index) =>
+    lines.map((line) =>
+      line.filter((word) => from < centreOf(word) && centreOf(word) <= (cuts[index] ?? Infinity)),
+    ),
+  );
+}
 
-  const entries = lines
-    .filter((words) => !headers.includes(words) && !words.some(({ text }) => TITLE.test(text)))
-    .filter((words) => words.some(isTime) || nameIn(words) !== '')
-    .map((words) => ({ words, timeMs: timeIn(words, finalHeading) }));
-  const lanes = findLanes(entries, headings);
-  return entries.flatMap(({ words, timeMs }, index) => {
+function rowsOfPanel(lines: Word[][]): BoardRow[] {
+  const headers = lines.filter(
+    (words) =>
+      words.some(isHeading) && !words.some((word) => isTime(word) || /^\d+$/.test(word.text)),
+  );
+  const finalHeading = headers.flat().find(({ text }) => FINAL_HEADING.test(text));
+  const entries: Entry[] = [];
+  let heat = 0;
+  for (const words of lines) {
+    if (headers.includes(words) || isTitle(words)) heat += 1;
+    else if (words.some(isTime) || nameIn(words) !== '') {
+      entries.push({ words, heat, timeMs: timeIn(words, finalHeading) });
+    }
+  }
+
+  const lanes = findLanes(entries, headers.flat().filter(isHeading));
+  const rows = entries.flatMap((entry, index) => {
     const lane = lanes[index];
-    if (lane === undefined) return [];
-    const trusted = timeMs !== null && isPlausible(timeMs, entries);
+    return lane === undefined ? [] : { ...entry, lane };
+  });
+  return rows.map(({ lane, words, timeMs, heat }) => {
+    const rivals = rows.filter((row) => row.heat === heat);
+    const isOnlyOne = rivals.filter((row) => row.lane === lane).length === 1;
+    const trusted = timeMs !== null && isOnlyOne && isPlausible(timeMs, rivals);
     return { lane, name: nameIn(words), timeMs: trusted ? timeMs : null };
   });
+}
+
+/** The swimmers' rows among lines of words, which run from top to bottom and left to right. */
+export function assembleRows(lines: Word[][]): BoardRow[] {
+  return panels(lines).flatMap(rowsOfPanel);
 }

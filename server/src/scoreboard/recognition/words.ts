@@ -1,5 +1,3 @@
-import { readFinalTime } from '@swim/domain/time/parse';
-
 import type { Letter } from './models';
 import type { Area } from './picture';
 
@@ -9,29 +7,6 @@ export interface Word extends Area {
   confidence: number;
   /** Present on whatever looks like a time: null when it is doubtful. */
   timeMs?: number | null;
-}
-
-const LOOKALIKES: Record<string, string> = { O: '0', o: '0', D: '0', I: '1', l: '1', i: '1' };
-
-export function asDigits(text: string): string {
-  return text.replace(/./g, (letter) => LOOKALIKES[letter] ?? letter);
-}
-
-export function looksLikeTime(text: string): boolean {
-  return text.replace(/\D/g, '').length >= Math.max(3, text.length / 2);
-}
-
-/**
- * A board always shows hundredths, so the digits alone give the time when a faint point is lost.
- * A point in the wrong place means a lost digit, and `12:45` is a clock.
- */
-export function boardTime(text: string): number | undefined {
-  const unmarked = text.replace(/^[xXJ*]|(?<=\d\d)[A-Za-z]{1,3}$/g, (mark) =>
-    /^\d+$/.test(asDigits(mark)) ? mark : '',
-  );
-  const time = asDigits(unmarked).replace(/^[.,:]|[.,]$/g, '');
-  if (!/^(\d{1,2}[:.,']?\d\d[:.,]?|\d\d[.,]?|\d[.,])\d\d$/.test(time)) return undefined;
-  return readFinalTime(time.replace(/\D/g, '').padStart(4, '0'), 'SCM').ms;
 }
 
 /** The model drops spaces, so words also part at wide gaps and where digits meet a name. */
@@ -47,13 +22,16 @@ export function toWords(letters: Letter[], cell: Area): Word[] {
   marks.forEach((letter, index) => {
     const [before, after] = [text.slice(0, index), text.slice(index)];
     const gap = gaps[index - 1] ?? Infinity;
-    const spaced = letters[letters.indexOf(letter) - 1]?.text === ' ' || gap > 1.65 * pitch;
+    const isWide = gap > 1.65 * pitch && !/^\p{Ll}/u.test(after) && !/[MW]$/.test(before);
+    const spaced =
+      letters[letters.indexOf(letter) - 1]?.text === ' ' || isWide || gap > 1.5 * height;
     const withinTime = /\d[:.,]$/.test(before) && /^\d/.test(after);
-    const withinNumber = /\d$/.test(before) && /^[:.,]\d|^\d[.,]\d|^\d$/.test(after);
+    const withinNumber = /\d$/.test(before) && /^[:.,]\d|^\d{1,2}[.,]\d|^\d$/.test(after);
     const timeEnds = /[.,]\d\d$/.test(before) && /^\d(?![:.,]?\d\d$)/.test(after);
     const parts =
       index === 0 ||
-      (spaced && (timeEnds || !(withinTime || (withinNumber && gap < 1.1 * height)))) ||
+      (spaced && (timeEnds || !(withinTime || (withinNumber && gap < 0.8 * height)))) ||
+      (/\p{Lu}{2}$/u.test(before) && /^\p{Lu}\p{Ll}{2}/u.test(after)) ||
       (/^\d+$/.test(before) && /^\p{L}{3}/u.test(after)) ||
       (/\p{L}{3}$/u.test(before) && /^\d+[:.]\d/.test(after));
     if (parts) groups.push([]);
