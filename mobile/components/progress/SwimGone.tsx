@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import { useBack } from '@/hooks/useBack';
+
+import { EmptyState } from '../core/EmptyState';
+import { Page } from '../core/Page';
+
+/** Stands in for a screen whose swim went while it was open. */
+export function SwimGone(): ReactElement {
+  return (
+    <Page label="Swim" leave={useBack()}>
+      <EmptyState
+        icon="slash"
+        title="This swim is no longer here"
+        body="It was deleted, or its swimmer is no longer shared with you."
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { eventName } from '@swim/domain/events';
+import type { Swim } from '@swim/domain/records/swim';
+import type { Swimmer } from '@swim/domain/records/swimmer';
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useEventLogs } from '@/hooks/useEventLogs';
+import { useProgressChoice } from '@/hooks/useProgressChoice';
+import { measure } from '@/theme';
+
+import { Dropdown } from '../core/Dropdown';
+import { Page, pageContent } from '../core/Page';
+import { Stack } from '../core/Stack';
+import { BestsList } from './BestsList';
+import { type ListName, ListTabs } from './ListTabs';
+import { NoSwims } from './NoSwims';
+import { ProLinks } from './ProLinks';
+import { SeasonCard } from './SeasonCard';
+import { SwimRow } from './SwimRow';
+
+interface Props {
+  swimmer: Swimmer;
+  /** The swimmer's dropdown, which stands beside the event's. */
+  picker: ReactElement;
+}
+
+/** Past this, a name would push the chart off a small screen; the picker still shows it. */
+const LONGEST_NAME_IN_TITLE = 12;
+
+export function SwimmerProgress({ swimmer, picker }: Props): ReactElement {
+  const navigation = useNavigation();
+  const logs = useEventLogs(swimmer.id);
+  const { shown, chooseEvent, chooseSeason } = useProgressChoice(logs);
+  const [list, setList] = useState<ListName>('bests');
+  const history = useMemo(
+    () => (shown && list === 'history' ? [...shown.swims].reverse() : []),
+    [shown, list],
+  );
+  const [firstName = ''] = swimmer.name.split(' ');
+  const whose = firstName.length > LONGEST_NAME_IN_TITLE ? 'The' : `${firstName}’s`;
+
+  if (!shown) {
+    return (
+      <Page label="Progress" title={`${whose} season`}>
+        <Stack across="top">{picker}</Stack>
+        <NoSwims swimmer={swimmer} />
+        <ProLinks swimmer={swimmer} />
+      </Page>
+    );
+  }
+
+  const open = ({ id }: Swim): void => navigation.navigate('SwimDetail', { swimId: id });
+  const events = logs.map(({ key, latest }) => ({ value: key, label: eventName(latest) }));
+  const header = (
+    <Stack gap={12} style={styles.header}>
+      <Stack across="top" gap={8}>
+        {picker}
+        <Dropdown
+          bare
+          grow={3}
+          label="Event"
+          choices={events}
+          value={shown.log.key}
+          onChange={chooseEvent}
+        />
+      </Stack>
+      <SeasonCard shown={shown} onSeason={chooseSeason} onOpen={open} />
+      <ListTabs value={list} historyCount={shown.swims.length} onChange={setList} />
+      {list === 'bests' && <BestsList logs={logs} />}
+    </Stack>
+  );
+  return (
+    <Page
+      list
+      label={`Progress · ${shown.season?.label ?? 'All time'}`}
+      title={`${whose} ${shown.season ? 'season' : 'progress'}`}
+    >
+      <FlashList
+        data={history}
+        keyExtractor={({ id }) => id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={pageContent}
+        ListHeaderComponent={header}
+        ListFooterComponent={<ProLinks swimmer={swimmer} />}
+        renderItem={({ item }) => (
+          <SwimRow swim={item} best={shown.bestsOnTheDay.has(item.id)} onPress={open} />
+        )}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingBottom: measure.row } });
