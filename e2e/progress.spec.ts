@@ -63,6 +63,7 @@ test('Progress opens on the latest event, with every best and earlier seasons', 
   await expect(page.getByTestId('chart-point')).toHaveCount(7);
   await choose(page, '2023–24');
   await expect(page.getByTestId('swim-row')).toHaveCount(1);
+  await expect(page.getByText('Season best 3:01.20')).toBeVisible();
   await inspect(page, 'progress-one-swim');
   await choose(page, '50 Free · SCM', 'Event');
   await expect(page.getByTestId('swim-row')).toContainText('32.18');

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { bestsWhenSwum, compareByDate } from '@swim/domain/bests';
+import { bestOf, bestsWhenSwum, compareByDate } from '@swim/domain/bests';
 import { eventName } from '@swim/domain/events';
 import type { Swim } from '@swim/domain/records/swim';
 import { type ReactElement, useMemo, useState } from 'react';
@@ -21,10 +21,10 @@ export function CompareSwimsScreen({ route }: RouteProps<'CompareSwims'>): React
   const saved = useSavedSwim(route.params.swimId);
   const [otherId, setOtherId] = useState<string>();
   const [choosing, setChoosing] = useState(false);
-  const { newestFirst, bests } = useMemo(
+  const { newestFirst, bestsOnTheDay } = useMemo(
     () => ({
       newestFirst: [...(saved?.others ?? [])].sort((a, b) => compareByDate(b, a)),
-      bests: bestsWhenSwum(saved ? [saved.swim, ...saved.others] : []),
+      bestsOnTheDay: bestsWhenSwum(saved ? [saved.swim, ...saved.others] : []),
     }),
     [saved],
   );
@@ -37,6 +37,7 @@ export function CompareSwimsScreen({ route }: RouteProps<'CompareSwims'>): React
       setOtherId(id);
       setChoosing(false);
     };
+    const bestId = bestOf([swim, ...newestFirst], swim)?.id;
     const close = { icon: 'x', label: 'Close', onPress: () => setChoosing(false) } as const;
     return (
       <Page list label={label} title="Compare with" leave={close}>
@@ -45,7 +46,7 @@ export function CompareSwimsScreen({ route }: RouteProps<'CompareSwims'>): React
           keyExtractor={({ id }) => id}
           contentContainerStyle={pageContent}
           renderItem={({ item }) => (
-            <SwimRow swim={item} best={bests.has(item.id)} onPress={choose} />
+            <SwimRow swim={item} bestId={bestId} bestsOnTheDay={bestsOnTheDay} onPress={choose} />
           )}
         />
       </Page>

@@ -39,7 +39,6 @@ export function ProgressScreen(): ReactElement {
       picker={
         <SwimmerDropdown
           bare
-          grow={2}
           swimmers={swimmers}
           value={swimmer.id}
           onChange={(swimmerId) => navigation.setParams({ swimmerId })}

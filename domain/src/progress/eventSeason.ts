@@ -9,6 +9,7 @@ export interface EventSeason<T extends Ranked> {
   swims: T[];
   /** The ids of the swims that were a personal best on the day, earlier seasons considered. */
   bestsOnTheDay: Set<string>;
+  fastest: T | undefined;
   dropMs: number | undefined;
 }
 
@@ -25,6 +26,7 @@ export function eventSeason<T extends Ranked>(
   return {
     swims,
     bestsOnTheDay: bestsWhenSwum(ranked),
+    fastest: bestOf(swims, log.latest),
     dropMs: seasonDrop(ranked, log.latest, season),
   };
 }

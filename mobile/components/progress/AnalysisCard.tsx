@@ -40,7 +40,7 @@ export function AnalysisCard({ swim }: { swim: Performance }): ReactElement | nu
         <AppText role="heading" look="label">
           Analysis
         </AppText>
-        <AppText look="label" align="right">{`${TYPICAL_SCORE} is typical`}</AppText>
+        <AppText look="label" align="right">{`Typical: ${TYPICAL_SCORE}/100`}</AppText>
       </Stack>
       {PHASES.map((phase) => {
         const scored = analysis[phase];
@@ -62,7 +62,7 @@ export function AnalysisCard({ swim }: { swim: Performance }): ReactElement | nu
           )
         );
       })}
-      <AppText look="detail">Out of 100. Scores measure pacing, not technique.</AppText>
+      <AppText look="detail">Pacing, not technique</AppText>
     </Card>
   );
 }

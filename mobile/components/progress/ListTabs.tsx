@@ -42,14 +42,13 @@ const styles = StyleSheet.create({
   tabs: {
     flexDirection: 'row',
     gap: measure.gutter,
-    marginTop: -6,
+    marginTop: -8,
     borderBottomWidth: 1,
     borderBottomColor: palette.cardBorder,
   },
   tab: {
     minWidth: measure.target,
     minHeight: measure.target,
-    alignItems: 'center',
     justifyContent: 'center',
     marginBottom: -1,
     borderBottomWidth: 2,

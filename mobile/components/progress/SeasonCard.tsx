@@ -28,7 +28,7 @@ function periodName(season: Season | undefined): string {
 
 /** An event's personal best, and its drop and chart over the chosen season. */
 export function SeasonCard({ shown, onSeason, onOpen }: Props): ReactElement {
-  const { log, swims, season, dropMs } = shown;
+  const { log, swims, season, fastest, dropMs } = shown;
   const plot = useMemo(() => plotSwims(swims), [swims]);
   return (
     <Card look="feature" testID="season-card" style={styles.card}>
@@ -53,6 +53,11 @@ export function SeasonCard({ shown, onSeason, onOpen }: Props): ReactElement {
           </View>
         )}
       </View>
+      {fastest && fastest !== log.best && (
+        <AppText look="detail" tint="quietOnFeature">
+          {`Season best ${formatTime(fastest.totalMs)}`}
+        </AppText>
+      )}
       {plot ? (
         <>
           <SeasonChart
@@ -77,6 +82,6 @@ const styles = StyleSheet.create({
   card: { gap: 4, paddingBottom: 8 },
   figures: { flexDirection: 'row', justifyContent: 'space-between', gap: 8, flexWrap: 'wrap' },
   best: { fontSize: 30, lineHeight: 38 },
-  drop: { alignItems: 'flex-end' },
+  drop: { alignItems: 'flex-end', marginLeft: 'auto' },
   gap: { lineHeight: 38 },
 });

@@ -13,13 +13,14 @@ import { circumstancesOf, voidTagOf } from './swimWording';
 
 interface Props {
   swim: Swim;
-  /** It was a personal best on the day. */
-  best: boolean;
+  bestId: string | undefined;
+  /** The ids of the swims that were a personal best when they were swum. */
+  bestsOnTheDay: Set<string>;
   onPress: (swim: Swim) => void;
 }
 
 /** One swim in a list of an event's swims. */
-export function SwimRow({ swim, best, onPress }: Props): ReactElement {
+export function SwimRow({ swim, bestId, bestsOnTheDay, onPress }: Props): ReactElement {
   const voidTag = voidTagOf(swim);
   return (
     <Pressable
@@ -33,7 +34,11 @@ export function SwimRow({ swim, best, onPress }: Props): ReactElement {
           <AppText look="largeFigure" tint={voidTag ? 'quiet' : 'text'}>
             {formatTime(swim.totalMs)}
           </AppText>
-          {best && <Tag best>PB</Tag>}
+          {swim.id === bestId ? (
+            <Tag best>PB</Tag>
+          ) : (
+            bestsOnTheDay.has(swim.id) && <Tag>Was PB</Tag>
+          )}
           {voidTag && <Tag>{voidTag}</Tag>}
         </View>
         <AppText look="detail">{circumstancesOf(swim)}</AppText>

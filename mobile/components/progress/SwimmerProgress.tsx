@@ -4,7 +4,7 @@ import { eventName } from '@swim/domain/events';
 import type { Swim } from '@swim/domain/records/swim';
 import type { Swimmer } from '@swim/domain/records/swimmer';
 import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useEventLogs } from '@/hooks/useEventLogs';
 import { useProgressChoice } from '@/hooks/useProgressChoice';
@@ -44,7 +44,7 @@ export function SwimmerProgress({ swimmer, picker }: Props): ReactElement {
   if (!shown) {
     return (
       <Page label="Progress" title={`${whose} season`}>
-        <Stack across="top">{picker}</Stack>
+        {picker}
         <NoSwims swimmer={swimmer} />
         <ProLinks swimmer={swimmer} />
       </Page>
@@ -54,19 +54,21 @@ export function SwimmerProgress({ swimmer, picker }: Props): ReactElement {
   const open = ({ id }: Swim): void => navigation.navigate('SwimDetail', { swimId: id });
   const events = logs.map(({ key, latest }) => ({ value: key, label: eventName(latest) }));
   const header = (
-    <Stack gap={12} style={styles.header}>
-      <Stack across="top" gap={8}>
-        {picker}
-        <Dropdown
-          bare
-          grow={3}
-          label="Event"
-          choices={events}
-          value={shown.log.key}
-          onChange={chooseEvent}
-        />
-      </Stack>
+    <Stack style={styles.header}>
+      <View style={styles.pickers}>
+        <View style={styles.swimmer}>{picker}</View>
+        <View style={styles.event}>
+          <Dropdown
+            bare
+            label="Event"
+            choices={events}
+            value={shown.log.key}
+            onChange={chooseEvent}
+          />
+        </View>
+      </View>
       <SeasonCard shown={shown} onSeason={chooseSeason} onOpen={open} />
+      <ProLinks swimmer={swimmer} />
       <ListTabs value={list} historyCount={shown.swims.length} onChange={setList} />
       {list === 'bests' && <BestsList logs={logs} />}
     </Stack>
@@ -83,13 +85,23 @@ export function SwimmerProgress({ swimmer, picker }: Props): ReactElement {
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={pageContent}
         ListHeaderComponent={header}
-        ListFooterComponent={<ProLinks swimmer={swimmer} />}
         renderItem={({ item }) => (
-          <SwimRow swim={item} best={shown.bestsOnTheDay.has(item.id)} onPress={open} />
+          <SwimRow
+            swim={item}
+            bestId={shown.log.best?.id}
+            bestsOnTheDay={shown.bestsOnTheDay}
+            onPress={open}
+          />
         )}
       />
     </Page>
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingBottom: measure.row } });
+const styles = StyleSheet.create({
+  header: { paddingBottom: measure.row },
+  // On a narrow phone the event gets a line of its own, or its course would be cut off.
+  pickers: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: 8 },
+  swimmer: { flexGrow: 1, flexBasis: 110 },
+  event: { flexGrow: 1, flexBasis: 192 },
+});
