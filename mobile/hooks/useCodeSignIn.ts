@@ -24,9 +24,12 @@ interface CodeSignIn {
   outage?: { title: string; cause?: string; retry: () => void };
 }
 
-export function useCodeSignIn(onSignedIn: (signedIn: SignedIn) => Promise<void>): CodeSignIn {
+export function useCodeSignIn(
+  onSignedIn: (signedIn: SignedIn) => Promise<void>,
+  knownEmail = '',
+): CodeSignIn {
   const [client] = useState(() => createClient(serverUrl()));
-  const [email, setEmail] = useState('');
+  const [email, setEmail] = useState(knownEmail);
   const [code, setCode] = useState('');
   const [sent, setSent] = useState<CodeSignIn['sent']>();
   const [latest, setLatest] = useState<'send' | 'verify'>('send');

@@ -1,3 +1,9 @@
+import { ShareSwimmerScreen } from '@/screens/ShareSwimmerScreen';
+import { SyncStatusScreen } from '@/screens/SyncStatusScreen';
+
 import type { PushedScreens } from './types';
 
-export const accountScreens: PushedScreens = {};
+export const accountScreens: PushedScreens = {
+  ShareSwimmer: ShareSwimmerScreen,
+  SyncStatus: SyncStatusScreen,
+};

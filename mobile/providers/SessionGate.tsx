@@ -7,15 +7,17 @@ import { type Session, SessionContext } from '@/hooks/useSession';
 import { endToken } from '@/lib/api/signIn';
 import { deviceStorage } from '@/lib/storage/deviceStorage';
 import { eraseAccount } from '@/lib/storage/eraseAccount';
+import { loginSecret } from '@/lib/storage/loginSecret';
 import { savedSignIn } from '@/lib/storage/savedSignIn';
 import { AccountNavigator } from '@/navigation/AccountNavigator';
 import { SignInScreen } from '@/screens/SignInScreen';
 import { type OpenAccount, openAccount } from '@/services/openAccount';
+import { selectCaptureUnderWay } from '@/store/selectors/capture';
 import { accountReceived } from '@/store/slices/account';
 
 type Gate =
   | { stage: 'opening' | 'broken' | 'signedOut' }
-  | { stage: 'open'; account: OpenAccount; justSignedIn: boolean };
+  | { stage: 'open'; account: OpenAccount; justSignedIn: boolean; renewing?: boolean };
 
 /** Shows sign-in, or the app for the account that this phone is signed in to. */
 export function SessionGate(): ReactElement | null {
@@ -27,8 +29,11 @@ export function SessionGate(): ReactElement | null {
     const reopen = async (): Promise<Gate> => {
       const saved = await savedSignIn.read();
       if (!saved) return { stage: 'signedOut' };
-      const opened = await openAccount(saved, () => undefined);
-      return { stage: 'open', account: opened, justSignedIn: false };
+      const opened = await openAccount(saved);
+      // A social login that renews the token comes back as a fresh launch.
+      const renewing =
+        (await loginSecret.read()) !== null && !selectCaptureUnderWay(opened.store.getState());
+      return { stage: 'open', account: opened, justSignedIn: false, renewing };
     };
     reopen().then(setGate, () => setGate({ stage: 'broken' }));
   }, [gate.stage]);
@@ -39,6 +44,8 @@ export function SessionGate(): ReactElement | null {
     (): Session | undefined =>
       account && {
         client: account.client,
+        syncNow: account.syncNow,
+        signInAgain: () => setGate({ stage: 'open', account, justSignedIn: false, renewing: true }),
         async signOut(options) {
           await savedSignIn.clear();
           await account.close({ signingOut: true });
@@ -53,9 +60,15 @@ export function SessionGate(): ReactElement | null {
 
   const signIn = async (signedIn: SignedIn): Promise<void> => {
     await savedSignIn.write(signedIn);
-    const opened = await openAccount(signedIn, () => undefined);
-    opened.store.dispatch(accountReceived(signedIn.user));
-    setGate({ stage: 'open', account: opened, justSignedIn: true });
+    await loginSecret.clear();
+    await account?.close({ signingOut: account.store.getState().account.id !== signedIn.user.id });
+    try {
+      const opened = await openAccount(signedIn);
+      opened.store.dispatch(accountReceived(signedIn.user));
+      setGate({ stage: 'open', account: opened, justSignedIn: true });
+    } catch {
+      setGate({ stage: 'broken' });
+    }
   };
 
   switch (gate.stage) {
@@ -71,6 +84,12 @@ export function SessionGate(): ReactElement | null {
     case 'signedOut':
       return <SignInScreen onSignedIn={signIn} />;
     case 'open':
+      if (gate.renewing) {
+        const { email } = gate.account.store.getState().account;
+        const onCancel = (): void =>
+          void loginSecret.clear().finally(() => setGate({ ...gate, renewing: false }));
+        return <SignInScreen onSignedIn={signIn} renewal={{ email, onCancel }} />;
+      }
       return (
         <Provider store={gate.account.store}>
           <SessionContext value={session}>

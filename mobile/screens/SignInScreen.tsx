@@ -7,21 +7,28 @@ import { Notice } from '@/components/core/Notice';
 import { Page } from '@/components/core/Page';
 import { Stack } from '@/components/core/Stack';
 import { TextField } from '@/components/core/TextField';
+import { SocialSignIn } from '@/components/signIn/SocialSignIn';
 import { Welcome } from '@/components/signIn/Welcome';
 import { useCodeSignIn } from '@/hooks/useCodeSignIn';
 
 interface Props {
   onSignedIn: (signedIn: SignedIn) => Promise<void>;
+  /** The server has refused the token of the account that is open. */
+  renewal?: { email: string; onCancel: () => void };
 }
 
-export function SignInScreen({ onSignedIn }: Props): ReactElement {
-  const form = useCodeSignIn(onSignedIn);
+export function SignInScreen({ onSignedIn, renewal }: Props): ReactElement {
+  const form = useCodeSignIn(onSignedIn, renewal?.email);
   const { sent, send, verify, outage } = form;
   return (
     <Page
       label="Swim Meet Timing"
-      title={sent ? 'Enter your code' : 'Time every swim'}
-      leave={sent && { icon: 'arrow-left', label: 'Change address', onPress: form.startOver }}
+      title={sent ? 'Enter your code' : renewal ? 'Sign in again' : 'Time every swim'}
+      leave={
+        sent
+          ? { icon: 'arrow-left', label: 'Change address', onPress: form.startOver }
+          : renewal && { icon: 'x', label: 'Not now', onPress: renewal.onCancel }
+      }
       footer={
         sent ? (
           <ActionButton label="Sign in" busy={verify.busy} onPress={verify.run} />
@@ -61,7 +68,13 @@ export function SignInScreen({ onSignedIn }: Props): ReactElement {
         </>
       ) : (
         <>
-          <Welcome />
+          {renewal ? (
+            <AppText tint="quiet">
+              Your swims are safe on this phone, and will sync once you sign in to the same account.
+            </AppText>
+          ) : (
+            <Welcome />
+          )}
           <TextField
             key="email"
             label="E-mail"
@@ -75,6 +88,7 @@ export function SignInScreen({ onSignedIn }: Props): ReactElement {
             onChangeText={form.setEmail}
             onSubmitEditing={send.run}
           />
+          <SocialSignIn onSignedIn={onSignedIn} />
         </>
       )}
       {outage && (

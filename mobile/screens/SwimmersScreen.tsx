@@ -7,9 +7,11 @@ import { EmptyState } from '@/components/core/EmptyState';
 import { Labelled } from '@/components/core/Labelled';
 import { Page } from '@/components/core/Page';
 import { Stack } from '@/components/core/Stack';
+import { InviteList } from '@/components/sharing/InviteList';
 import { LimitNotice } from '@/components/swimmers/LimitNotice';
 import { SwimmerRow } from '@/components/swimmers/SwimmerRow';
 import { SwimmerSheet } from '@/components/swimmers/SwimmerSheet';
+import { SyncTrouble } from '@/components/sync/SyncTrouble';
 import { useSwimmerLimit } from '@/hooks/useSwimmerLimit';
 import { useAccountState } from '@/store/hooks';
 import { isOwnedBy } from '@/store/selectors/records';
@@ -50,6 +52,8 @@ export function SwimmersScreen(): ReactElement {
       title="Your swimmers"
       footer={swimmers.length > 0 && <ActionButton icon="plus" label="Add swimmer" onPress={add} />}
     >
+      <SyncTrouble />
+      <InviteList />
       {exceeded && <LimitNotice />}
       {swimmers.length === 0 ? (
         <EmptyState

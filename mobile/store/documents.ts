@@ -2,6 +2,7 @@ import { unwrap, wrap } from '@/lib/storage/format';
 import type { Pair } from '@/lib/storage/types';
 
 import { DOCUMENTS } from './reducer';
+import { selectCaptureUnderWay } from './selectors/capture';
 import { writeFailed, writeSucceeded } from './slices/storageHealth';
 import type { AccountState, AccountStore, StoreContext } from './types';
 
@@ -23,8 +24,31 @@ export async function readDocuments(
   return { ...defaults, ...Object.fromEntries(slices) };
 }
 
-/** Writes each stored slice as soon as it changes. Returns the way to stop. */
-export function keepDocuments(store: AccountStore, { storage, userId }: StoreContext): () => void {
+type DocumentName = (typeof DOCUMENTS)[number];
+
+/**
+ * Writes each stored slice as soon as it changes. Returns the way to stop. With `otherTabs`, a mere
+ * change of setup is not written over another tab's race or unsaved swim.
+ */
+export function keepDocuments(
+  store: AccountStore,
+  context: StoreContext,
+  otherTabs: boolean,
+): () => void {
+  const write = (names: readonly DocumentName[]): void => {
+    const state = store.getState();
+    context.storage.documents
+      .write(names.map((name): Pair => [keyOf(context.userId, name), wrap(state[name])]))
+      .then(
+        () => state.storageHealth.failing && store.dispatch(writeSucceeded()),
+        () => store.dispatch(writeFailed()),
+      );
+  };
+  const writeSetup = async (): Promise<void> => {
+    const stored = await readDocuments(context, store.getState());
+    if (!selectCaptureUnderWay(stored)) write(['capture']);
+  };
+
   let seen = store.getState();
   return store.subscribe(() => {
     const [before, state] = [seen, store.getState()];
@@ -32,12 +56,11 @@ export function keepDocuments(store: AccountStore, { storage, userId }: StoreCon
     const changed = DOCUMENTS.filter((name) => state[name] !== before[name]);
     const retrying = state.storageHealth.retries !== before.storageHealth.retries;
     if (changed.length === 0 && !retrying) return;
-    const names = state.storageHealth.failing ? DOCUMENTS : changed;
-    storage.documents
-      .write(names.map((name): Pair => [keyOf(userId, name), wrap(state[name])]))
-      .then(
-        () => state.storageHealth.failing && store.dispatch(writeSucceeded()),
-        () => store.dispatch(writeFailed()),
-      );
+    if (state.storageHealth.failing) return write(DOCUMENTS);
+    const yielding = otherTabs && !selectCaptureUnderWay(before) && !selectCaptureUnderWay(state);
+    write(changed.filter((name) => !yielding || name !== 'capture'));
+    if (yielding && changed.includes('capture')) {
+      writeSetup().catch(() => store.dispatch(writeFailed()));
+    }
   });
 }

@@ -26,5 +26,10 @@ export function createClient(baseURL: string, credentials?: Credentials): Client
     if (failure.status === 401) credentials?.onRefused();
     throw failure;
   });
+  // A pool's Wi-Fi may answer every call with its own login page.
+  client.interceptors.response.use((response) => {
+    if (typeof response.data !== 'object' || response.data === null) throw toCallFailure(response);
+    return response;
+  });
   return client;
 }

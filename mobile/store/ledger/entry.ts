@@ -1,4 +1,4 @@
-import type { Tombstone } from '@swim/domain/api/sync';
+import type { PulledChange, Tombstone } from '@swim/domain/api/sync';
 import type { Kind, Kinded, RecordOf } from '@swim/domain/records/kinds';
 
 /** A record and how it stands with the server. Stored as one value, so the two never part. */
@@ -11,6 +11,8 @@ export type Entry<K extends Kind = Kind> = Kinded<K> & {
   rejection?: { reason: string; message: string };
   /** The version that lost a conflict, kept until the user restores or dismisses it. */
   lostEdit?: RecordOf[K] | Tombstone;
+  /** A newer version that was pulled while this edit was queued. The server sends it only once. */
+  heldBack?: PulledChange;
 };
 
 export interface EntryRef {

@@ -5,7 +5,7 @@ import type { Pair } from '@/lib/storage/types';
 
 import type { StoreContext, Thunk } from '../types';
 import type { Entry, LedgerChange } from './entry';
-import { ledgerChanged, shelvesRead, swimsUnreachable } from './reducer';
+import { ledgerChanged, shelvesRead, shelvesReread, swimsUnreachable } from './reducer';
 import { applyChange, type Shelves } from './shelves';
 
 const keyOf = (userId: string, kind: Kind, id: string): string => `${userId}/${kind}/${id}`;
@@ -35,13 +35,16 @@ export const loadAllButSwims = (): Thunk<Promise<void>> => async (dispatch, _, c
 };
 
 export const loadSwims = (): Thunk<Promise<void>> => (dispatch, _, context) =>
-  context.inTurn(async () => {
-    try {
+  context
+    .inTurn(async () => {
       dispatch(shelvesRead({ ...(await read(context, ['swim'])), swims: 'ready' }));
-    } catch {
-      dispatch(swimsUnreachable());
-    }
-  });
+    })
+    .catch(() => void dispatch(swimsUnreachable()));
+
+/** Takes in what another browser tab has written. */
+export const rereadShelves = (): Thunk<Promise<void>> => async (dispatch, _, context) => {
+  dispatch(shelvesReread((await read(context, [...KINDS])).shelves));
+};
 
 /**
  * The only way that records change. Changes run one at a time, each decided on the result of the

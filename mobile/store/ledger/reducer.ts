@@ -15,6 +15,7 @@ export const ledgerChanged = createAction<LedgerChange>('ledger/changed');
 export const shelvesRead = createAction<Partial<Ledger> & Pick<Ledger, 'shelves' | 'unreadable'>>(
   'ledger/shelvesRead',
 );
+export const shelvesReread = createAction<Shelves>('ledger/shelvesReread');
 export const swimsUnreachable = createAction('ledger/swimsUnreachable');
 
 const EMPTY: Ledger = { shelves: new Map(), swims: 'loading', unreadable: 0 };
@@ -32,5 +33,6 @@ export function ledgerReducer(ledger: Ledger = EMPTY, action: UnknownAction): Le
       unreadable: ledger.unreadable + unreadable,
     };
   }
+  if (shelvesReread.match(action)) return { ...ledger, shelves: action.payload };
   return swimsUnreachable.match(action) ? { ...ledger, swims: 'failed' } : ledger;
 }
