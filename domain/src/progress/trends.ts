@@ -1,5 +1,6 @@
-import { bestsByEvent, type Ranked } from '../bests';
-import { eventOf, type SwimEvent } from '../events';
+import type { Ranked } from '../bests';
+import { commonestFirst } from '../coaching/recent';
+import { compareEvents, eventKey, eventOf, type SwimEvent } from '../events';
 import { mean } from '../pacing/ratios';
 import type { Swim } from '../records/swim';
 import { formatTime } from '../time/format';
@@ -58,5 +59,7 @@ export function trendOf(swims: readonly Trended[], event: SwimEvent): Trend | un
 
 /** The trend of every event that has one, in programme order. */
 export function trendsOf(swims: readonly Trended[]): Trend[] {
-  return [...bestsByEvent(swims).values()].flatMap((best) => trendOf(swims, best) ?? []);
+  return commonestFirst(swims, eventKey)
+    .flatMap((ofEvent) => trendOf(ofEvent, ofEvent[0]) ?? [])
+    .sort((a, b) => compareEvents(a.event, b.event));
 }

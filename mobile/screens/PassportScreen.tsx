@@ -1,0 +1,46 @@
+import { type ReactElement, useRef } from 'react';
+import { View } from 'react-native';
+
+import { ActionButton } from '@/components/core/ActionButton';
+import { Page } from '@/components/core/Page';
+import { ProblemText } from '@/components/core/ProblemText';
+import { PassportCard } from '@/components/passport/PassportCard';
+import { SwimmerGate, type SwimmerPageProps } from '@/components/paywall/SwimmerGate';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useBack } from '@/hooks/useBack';
+import { exportPicture } from '@/lib/device/exportPicture';
+import type { RouteProps } from '@/lib/routes';
+
+const LABEL = 'Athletic Passport';
+
+function PassportPage({ swimmer, swims }: SwimmerPageProps): ReactElement {
+  const card = useRef<View>(null);
+  const exporting = useAttempt(() => exportPicture(card, `${swimmer.name} - ${LABEL}`));
+  const footer = (
+    <>
+      <ProblemText>
+        {exporting.problem && `The picture could not be made. ${exporting.problem}`}
+      </ProblemText>
+      <ActionButton
+        icon="share"
+        label="Export image"
+        busy={exporting.busy}
+        onPress={exporting.run}
+      />
+    </>
+  );
+  return (
+    <Page label={LABEL} leave={useBack()} footer={footer}>
+      {/* A view that only lays out has no native counterpart to picture, unless it is kept. */}
+      <View ref={card} collapsable={false}>
+        <PassportCard swimmer={swimmer} swims={swims} />
+      </View>
+    </Page>
+  );
+}
+
+export function PassportScreen({ route }: RouteProps<'Passport'>): ReactElement {
+  return (
+    <SwimmerGate forViewers label={LABEL} swimmerId={route.params.swimmerId} page={PassportPage} />
+  );
+}
