@@ -41,3 +41,11 @@ export async function spend(db: Db, now: number, allowance: Allowance): Promise<
 export async function forgetSpending(db: Db, key: string): Promise<void> {
   await db.delete(allowances).where(eq(allowances.keyHash, digest(key)));
 }
+
+/** Takes back one use that came to nothing. */
+export async function refund(db: Db, key: string): Promise<void> {
+  await db
+    .update(allowances)
+    .set({ used: sql`${allowances.used} - 1` })
+    .where(eq(allowances.keyHash, digest(key)));
+}

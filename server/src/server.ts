@@ -9,7 +9,7 @@ import { logFailure } from './log';
 import { createMailer } from './mail';
 import type { Settings } from './settings';
 
-export interface RunningServer {
+interface RunningServer {
   url: string;
   database: Database;
   close(): Promise<void>;

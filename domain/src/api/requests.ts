@@ -13,7 +13,7 @@ export const APP_RETURN_URL = 'swimmeettiming://sign-in';
 const CODE_FORM = `Enter the ${CODE_LENGTH} digits of the code.`;
 
 /** Takes a code as it is pasted from a mail: `123 456`, `123-456`. */
-export const codeField = z
+const codeField = z
   .string(CODE_FORM)
   .overwrite((text) => text.normalize('NFKC').replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), CODE_FORM);

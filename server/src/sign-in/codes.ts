@@ -4,7 +4,7 @@ import type { CodeSent } from '@swim/domain/api/replies';
 import { CODE_LENGTH } from '@swim/domain/api/requests';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 
-import { forgetSpending, HOUR_MS, spend } from '../allowance';
+import { forgetSpending, HOUR_MS, refund, spend } from '../allowance';
 import type { Context } from '../context';
 import { signInCodes } from '../db/schema';
 import { Refused } from '../http/refusal';
@@ -34,6 +34,7 @@ async function deliver(context: Context, email: string, code: string): Promise<C
     return { delivery: 'mail' };
   } catch (error) {
     logFailure('Mailing a sign-in code', error);
+    await refund(context.db, allowanceKey(email));
     throw new Refused(
       502,
       'mail_failed',
@@ -56,6 +57,8 @@ export async function sendCode(context: Context, email: string): Promise<CodeSen
     },
   });
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  // Sent before it is stored, so that a mail which fails leaves nothing to guess at.
+  const sent = await deliver(context, email, code);
   const fresh = {
     codeHash: hashCode(email, code),
     tries: 0,
@@ -65,7 +68,7 @@ export async function sendCode(context: Context, email: string): Promise<CodeSen
     .insert(signInCodes)
     .values({ email, ...fresh })
     .onConflictDoUpdate({ target: signInCodes.email, set: fresh });
-  return deliver(context, email, code);
+  return sent;
 }
 
 /** Uses up the code, or refuses. The try is counted first, so parallel guesses gain nothing. */
