@@ -1,4 +1,4 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 
 export type MeetRoutes = {
   MeetList: undefined;
@@ -6,7 +6,7 @@ export type MeetRoutes = {
 };
 
 export type TabRoutes = {
-  Capture: undefined;
+  Capture: { savedSwimId?: string } | undefined;
   Meets: NavigatorScreenParams<MeetRoutes> | undefined;
   Progress: { swimmerId: string } | undefined;
   Swimmers: undefined;
@@ -33,7 +33,7 @@ type AllRoutes = StackRoutes & TabRoutes & MeetRoutes;
 
 /** The props of the screen with that name. */
 export interface RouteProps<Name extends keyof AllRoutes> {
-  route: { params: AllRoutes[Name] };
+  route: RouteProp<AllRoutes, Name>;
 }
 
 declare global {

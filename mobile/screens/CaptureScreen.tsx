@@ -1,7 +1,93 @@
-import type { ReactElement } from 'react';
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useCallback, useEffect, useRef } from 'react';
+import type { ScrollView } from 'react-native';
 
+import { JustSaved } from '@/components/capture/JustSaved';
+import { SetupFields } from '@/components/capture/SetupFields';
+import { StorageNotice } from '@/components/capture/StorageNotice';
+import { ActionButton } from '@/components/core/ActionButton';
+import { EmptyState } from '@/components/core/EmptyState';
 import { Page } from '@/components/core/Page';
+import { Stack } from '@/components/core/Stack';
+import { Tiles } from '@/components/core/Tiles';
+import { LimitNotice } from '@/components/swimmers/LimitNotice';
+import { useArm } from '@/hooks/useArm';
+import { useSwimmerLimit } from '@/hooks/useSwimmerLimit';
+import type { RouteProps } from '@/lib/routes';
+import { useAccountDispatch, useAccountState } from '@/store/hooks';
+import { selectSetup } from '@/store/selectors/capture';
+import { selectRecord } from '@/store/selectors/records';
+import { setupChanged } from '@/store/slices/capture';
 
-export function CaptureScreen(): ReactElement {
-  return <Page label="Capture">{null}</Page>;
+const TAP_CHOICES = [
+  { value: 'length', label: 'Every length' },
+  { value: 'fifty', label: 'Every 50' },
+  { value: 'finish', label: 'Finish only' },
+] as const;
+
+export function CaptureScreen({ route }: RouteProps<'Capture'>): ReactElement {
+  const navigation = useNavigation();
+  const dispatch = useAccountDispatch();
+  const arm = useArm();
+  const { exceeded } = useSwimmerLimit();
+  const setup = useAccountState((state) => (exceeded ? undefined : selectSetup(state)));
+  const saved = useAccountState((state) => selectRecord(state, 'swim', route.params?.savedSwimId));
+  const scroll = useRef<ScrollView>(null);
+
+  const dismissSaved = useCallback(
+    () => navigation.dispatch(CommonActions.setParams({ savedSwimId: undefined })),
+    [navigation],
+  );
+  const showingSaved = saved !== undefined;
+  useEffect(() => {
+    if (!showingSaved) return;
+    scroll.current?.scrollTo({ y: 0, animated: false });
+    return navigation.addListener('blur', dismissSaved);
+  }, [showingSaved, navigation, dismissSaved]);
+
+  return (
+    <Page
+      label="Capture"
+      title="Who’s swimming?"
+      scrollRef={scroll}
+      footer={
+        setup && (
+          <Stack across="top" gap={8}>
+            <ActionButton
+              look="outline"
+              grow={2}
+              label="Enter time"
+              onPress={() => navigation.navigate('ManualEntry')}
+            />
+            <ActionButton grow={3} icon="watch" label="Ready to time" onPress={() => arm(setup)} />
+          </Stack>
+        )
+      }
+    >
+      <StorageNotice />
+      {saved && <JustSaved swim={saved} setup={setup} onDone={dismissSaved} />}
+      {exceeded && <LimitNotice withLink />}
+      {setup && (
+        <SetupFields setup={setup}>
+          <Tiles
+            label="Tap at"
+            choices={TAP_CHOICES}
+            value={setup.tapAt}
+            onChange={(tapAt) => dispatch(setupChanged({ tapAt }))}
+          />
+        </SetupFields>
+      )}
+      {!setup && !exceeded && (
+        <EmptyState
+          icon="watch"
+          title="No one to time yet"
+          body="You can time the swimmers that you add yourself."
+          action={{
+            label: 'Go to your swimmers',
+            onPress: () => navigation.navigate('Tabs', { screen: 'Swimmers' }),
+          }}
+        />
+      )}
+    </Page>
+  );
 }

@@ -1,11 +1,14 @@
 import { eventKey, eventOf, raceName, type SwimEvent } from '../events';
-import type { Performance, Split, Swim } from '../records/swim';
+import { type Problems, problemsOf } from '../records/fields';
+import { type Performance, type Split, type Swim, swimSchema } from '../records/swim';
 import { type Race, splitsOf } from '../stopwatch/race';
 import { allWalls } from '../stopwatch/setup';
 import { proposeWalls } from './walls';
 
 /** A swim under review. It may break the rules until it is saved. */
 export interface Draft extends Omit<Swim, 'updatedAt'> {
+  /** Present when a saved swim is being edited. */
+  updatedAt?: string;
   /** `finish` must be answered before saving; `walls` only asks for a look at a proposal. */
   asking?: 'finish' | 'walls';
 }
@@ -29,6 +32,11 @@ function withSplits(draft: Draft, unordered: Split[]): Draft {
     unfinished,
     asking: asking === 'finish' && !unfinished ? undefined : asking,
   };
+}
+
+/** What stops the draft from being saved, by field. */
+export function draftProblems(draft: Draft): Problems {
+  return problemsOf(swimSchema.safeParse({ ...draft, updatedAt: draft.swamAt }).error);
 }
 
 export function draftFromRace(race: Race, id: string): Draft {

@@ -1,3 +1,4 @@
+import { lengthCount, type SwimEvent } from '../events';
 import type { Split } from '../records/swim';
 import { truncateToHundredths } from '../time/format';
 import { LONGEST_SWIM_MS } from '../time/limits';
@@ -64,4 +65,12 @@ export function splitsOf({ setup, taps }: Race): Split[] {
     // Floating-point sums can fall a hair under a whole hundredth.
     return tap === undefined ? [] : { distance, cumulativeMs: truncateToHundredths(tap + 1e-4) };
   });
+}
+
+/** `Length 5 of 8`, or `Lengths 5–6 of 8` when the next tap is further off. */
+export function lengthsUnderWay(event: SwimEvent, reached: number, nextWall: number): string {
+  const first = lengthCount({ ...event, distance: reached }) + 1;
+  const next = lengthCount({ ...event, distance: nextWall });
+  const lengths = first === next ? `Length ${first}` : `Lengths ${first}–${next}`;
+  return `${lengths} of ${lengthCount(event)}`;
 }

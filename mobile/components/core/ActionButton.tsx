@@ -13,6 +13,8 @@ interface Props {
   icon?: IconName;
   /** A round-ended button that is only as wide as its label. */
   compact?: boolean;
+  /** For a thumb that is not looking. */
+  tall?: boolean;
   /** Its share of a row of buttons. */
   grow?: number;
   busy?: boolean;
@@ -44,6 +46,7 @@ export function ActionButton(props: Props): ReactElement {
       style={({ pressed }) => [
         styles.button,
         compact && styles.compact,
+        props.tall && styles.tall,
         { backgroundColor: palette[fill], borderColor: palette[border], flex: grow },
         pressed && styles.pressed,
         disabled && styles.disabled,
@@ -74,6 +77,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
   },
   compact: { minHeight: measure.target, paddingHorizontal: 18, borderRadius: radius.round },
+  tall: { minHeight: 76 },
   pressed: { opacity: 0.7 },
   disabled: { opacity: 0.4 },
 });

@@ -24,6 +24,11 @@ export function TimeField({ reading, readAsTestID, ...field }: Props): ReactElem
           </AppText>
         </Stack>
       )}
+      {field.value && !field.problem && reading.problem ? (
+        <AppText look="small" tint="quiet">
+          {reading.problem}
+        </AppText>
+      ) : null}
     </TextField>
   );
 }

@@ -1,7 +1,11 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { bestOf } from '@swim/domain/bests';
+import type { Course, Stroke, SwimEvent } from '@swim/domain/events';
+import type { Swim } from '@swim/domain/records/swim';
 import type { Setup } from '@swim/domain/stopwatch/setup';
 
 import type { AccountState } from '../types';
+import { selectSwimsOf } from './records';
 import { selectSquad } from './swimmers';
 
 /** The setup with a swimmer who can be timed, or undefined when there is none. */
@@ -16,3 +20,21 @@ export const selectSetup = createSelector(
 /** The watch or Review is on screen, and nothing may take its place. */
 export const selectCaptureUnderWay = ({ capture }: AccountState): boolean =>
   capture.race !== undefined || capture.draft !== undefined;
+
+const cachedBest = weakMapMemoize(
+  (swims: Swim[], stroke: Stroke, distance: number, course: Course, exceptId?: string) =>
+    bestOf(swims, { stroke, distance, course }, exceptId),
+);
+
+/** A swimmer's personal best in an event, leaving out the swim with the id given, if any. */
+export const selectBest = (
+  state: AccountState,
+  event: SwimEvent & { swimmerId: string; id?: string },
+): Swim | undefined =>
+  cachedBest(
+    selectSwimsOf(state, event.swimmerId),
+    event.stroke,
+    event.distance,
+    event.course,
+    event.id,
+  );

@@ -1,0 +1,56 @@
+import { type Anchor, reanchor } from '@swim/domain/stopwatch/clock';
+import { formatTime } from '@swim/domain/time/format';
+import { LONGEST_SWIM_MS } from '@swim/domain/time/limits';
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, Text, useWindowDimensions } from 'react-native';
+
+import { readClocks } from '@/lib/device/clocks';
+import { measure, palette, typeface } from '@/theme';
+
+interface Props {
+  /** Absent while the watch is armed. */
+  anchor?: Anchor;
+  stoppedAt?: number;
+  onOvertime: () => void;
+}
+
+/** Not a multiple of ten, so that the last digit keeps turning. */
+const REDRAW_MS = 33;
+/** The width of one of Cousine's figures, in ems. */
+const FIGURE_WIDTH = 0.6;
+
+const elapsedNow = (anchor?: Anchor): number =>
+  anchor ? Math.max(0, Math.min(reanchor(anchor, readClocks()).elapsed, LONGEST_SWIM_MS)) : 0;
+
+/** The only part of a running watch that redraws. It shows the time and never keeps it. */
+export function Digits({ anchor, stoppedAt, onOvertime }: Props): ReactElement {
+  const [elapsed, setElapsed] = useState(() => elapsedNow(anchor));
+  const running = anchor !== undefined && stoppedAt === undefined;
+  useEffect(() => {
+    if (!running) return;
+    const timer = setInterval(() => {
+      const now = elapsedNow(anchor);
+      setElapsed(now);
+      if (now === LONGEST_SWIM_MS) onOvertime();
+    }, REDRAW_MS);
+    return () => clearInterval(timer);
+  }, [anchor, running, onOvertime]);
+
+  const text = formatTime(stoppedAt ?? elapsed);
+  const width = Math.min(useWindowDimensions().width, measure.column) - 2 * measure.gutter;
+  const fontSize = Math.floor(width / (FIGURE_WIDTH * Math.max(7.4, text.length)));
+  return (
+    <Text
+      allowFontScaling={false}
+      numberOfLines={1}
+      testID="watch-digits"
+      style={[styles.digits, { fontSize, lineHeight: Math.round(width / 4) }]}
+    >
+      {text}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  digits: { fontFamily: typeface.figures, color: palette.onFeature, textAlign: 'center' },
+});
