@@ -26,12 +26,12 @@ export function centreOf({ left, right }: Word): number {
 
 function laneNumber({ text, confidence }: Word): number | undefined {
   const digits = /^(?:lane|ln|L)?\(?(\w{1,2})[.):]?$/i.exec(text)?.[1] ?? '-';
-  const lane = Number(asDigits(digits).replace('S', '5').replace('Z', '2'));
+  const lane = Number(asDigits(digits).replace('S', '5').replace('Z', '2').replace('b', '6'));
   return confidence > 0.4 && lane <= HIGHEST_LANE ? lane : undefined;
 }
 
-/** The share of pairs of swimmers in which the lower number has the faster time. */
-function likenessToPlaces(numbers: Lanes, entries: Entry[]): number {
+/** Whether, of nearly every two swimmers, the one with the lower number has the faster time. */
+function isPlaces(numbers: Lanes, entries: Entry[]): boolean {
   const known = entries.flatMap(({ timeMs }, index) => {
     const number = numbers[index];
     return timeMs === null || number === undefined ? [] : [{ number, timeMs }];
@@ -39,7 +39,7 @@ function likenessToPlaces(numbers: Lanes, entries: Entry[]): number {
   const pairs = known.flatMap((a) =>
     known.filter((b) => a.number < b.number).map((b) => a.timeMs <= b.timeMs),
   );
-  return pairs.length === 0 ? 0 : pairs.filter(Boolean).length / pairs.length;
+  return pairs.filter(Boolean).length > pairs.length * 0.93;
 }
 
 /** Where most rows count up one by one, the count mends a lane that was lost or misread. */
@@ -93,10 +93,13 @@ export function findLanes(entries: Entry[], headings: Word[]): Lanes {
   );
   const best = bestBy(candidates, (column) => {
     const headed = LANE_HEADING.test(column.heading) ? 4 : 0;
-    const places = likenessToPlaces(column.lanes, entries) > 0.93 ? 2 : 0;
+    const places = isPlaces(column.lanes, entries) ? 2 : 0;
     return headed - places + column.variety / entries.length - candidates.indexOf(column) * 0.4;
   });
   if (!best) return [];
+  // Two unlabelled columns that could both be places leave no way to tell the lanes.
+  const isGuess = !LANE_HEADING.test(best.heading) && isPlaces(best.lanes, entries);
+  if (isGuess && candidates.some(({ lanes }) => lanes.join() !== best.lanes.join())) return [];
   return cluster([...entries.entries()], ([, { heat }]) => heat, 0).flatMap((heat) =>
     mended(
       heat.map(([index]) => best.lanes[index]),

@@ -114,6 +114,12 @@ describe('assembleRows', () => {
     expect(rows.map(([, , timeMs]) => timeMs)).toEqual([65_320, null, null, null, 62_000]);
   });
 
+  it('believes a 9 on a board without names only if a 7 was read too', () => {
+    const times = (...lines) => read(...lines).map(([, , timeMs]) => timeMs);
+    expect(times('1   30.95', '2   28.88')).toEqual([null, 28_880]);
+    expect(times('1   30.95', '2   27.88')).toEqual([30_950, 27_880]);
+  });
+
   it('finds no rows in other text', () => {
     expect(read('NO DIVING', 'Open until 21:30')).toEqual([]);
   });

@@ -57,6 +57,23 @@ function panels(lines: Word[][]): Word[][][] {
   );
 }
 
+/**
+ * Some seven-segment boards give their 7 a hook, which the model reads as a certain 9. So on a
+ * board of digits alone, a 9 is believed only if some time shows that a 7 can be read.
+ */
+function withoutFalseNines(lines: Word[][]): Word[][] {
+  const timed = lines.filter((words) => words.some(isTime) && !isTitle(words));
+  const hasNames = timed.filter((words) => nameIn(words) !== '').length > timed.length / 2;
+  if (hasNames || timed.flat().some(({ timeMs, text }) => timeMs && text.includes('7')))
+    return lines;
+  const doubt = (word: Word): Word => ({
+    ...word,
+    confidence: 0,
+    ...(isTime(word) && { timeMs: null }),
+  });
+  return lines.map((words) => words.map((word) => (word.text.includes('9') ? doubt(word) : word)));
+}
+
 function rowsOfPanel(lines: Word[][]): BoardRow[] {
   const headers = lines.filter(
     (words) =>
@@ -87,5 +104,5 @@ function rowsOfPanel(lines: Word[][]): BoardRow[] {
 
 /** The swimmers' rows among lines of words, which run from top to bottom and left to right. */
 export function assembleRows(lines: Word[][]): BoardRow[] {
-  return panels(lines).flatMap(rowsOfPanel);
+  return panels(withoutFalseNines(lines)).flatMap(rowsOfPanel);
 }
