@@ -32,7 +32,7 @@ export function useProgressChoice(logs: EventLog<Swim>[]): ProgressChoice {
     const seasons = seasonsWith(log.swims, seasonStart);
     const season =
       year === 'all' ? undefined : (seasons.find((each) => each.year === year) ?? seasons[0]);
-    return { log, seasons, season, ...eventSeason(log, season) };
+    return { log, seasons, season, ...eventSeason(log.swims, log.latest, season) };
   }, [log, seasonStart, year]);
   return { shown, chooseEvent, chooseSeason: (season) => setYear(season?.year ?? 'all') };
 }

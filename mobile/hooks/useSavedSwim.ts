@@ -14,6 +14,8 @@ export interface SavedSwim extends Standing<Swim> {
   swimmer: Swimmer;
   /** The swimmer's other swims of the event, in no set order. */
   others: Swim[];
+  /** The same, with this one. */
+  ofEvent: Swim[];
 }
 
 /** A swim among the others of its event. Undefined once it is deleted or no longer shared. */
@@ -25,6 +27,7 @@ export function useSavedSwim(swimId: string): SavedSwim | undefined {
     if (!swim || !swimmer) return undefined;
     const swims = logs.find(({ key }) => key === eventKey(swim))?.swims ?? [];
     const others = swims.filter(({ id }) => id !== swim.id);
-    return { swim, swimmer, others, ...standingOf(swim, [swim, ...others]) };
+    const ofEvent = [swim, ...others];
+    return { swim, swimmer, others, ofEvent, ...standingOf(swim, ofEvent) };
   }, [swim, swimmer, logs]);
 }

@@ -1,28 +1,33 @@
 import { bestOf, compareByDate, type Ranked } from '../bests';
-import { compareEvents, eventKey } from '../events';
+import { compareEvents, COURSES, eventKey, STROKES, type SwimEvent } from '../events';
 
 /** All that one swimmer has swum of one event, whether it counts or not. */
 export interface EventLog<T extends Ranked> {
   key: string;
-  /** In no set order, since only the event on show is worth sorting. */
+  /** In no set order. */
   swims: T[];
   latest: T;
   best: T | undefined;
 }
 
+/** Like `eventKey`, but a number: a string for each of 10,000 swims is slow to build and look up. */
+function eventNumber({ stroke, distance, course }: SwimEvent): number {
+  const race = distance * STROKES.length + STROKES.indexOf(stroke);
+  return race * COURSES.length + COURSES.indexOf(course);
+}
+
 /** A log for each event that was swum, in programme order. */
 export function eventLogs<T extends Ranked>(swims: readonly T[]): EventLog<T>[] {
-  const logs = new Map<string, Omit<EventLog<T>, 'best'>>();
-  for (const swim of swims) {
-    const key = eventKey(swim);
-    const log = logs.get(key);
+  const logs = new Map<number, Pick<EventLog<T>, 'swims' | 'latest'>>();
+  swims.forEach((swim) => {
+    const log = logs.get(eventNumber(swim));
     if (log) {
       log.swims.push(swim);
       if (compareByDate(swim, log.latest) > 0) log.latest = swim;
-    } else logs.set(key, { key, swims: [swim], latest: swim });
-  }
+    } else logs.set(eventNumber(swim), { swims: [swim], latest: swim });
+  });
   return [...logs.values()]
-    .map((log) => ({ ...log, best: bestOf(log.swims, log.latest) }))
+    .map((log) => ({ ...log, key: eventKey(log.latest), best: bestOf(log.swims, log.latest) }))
     .sort((a, b) => compareEvents(a.latest, b.latest));
 }
 

@@ -1,32 +1,41 @@
-import { bestOf, bestsWhenSwum, compareByDate, type Ranked } from '../bests';
-import type { EventLog } from './eventLogs';
-import { seasonDrop } from './seasonFigures';
+import { bestOf, compareByDate, counts, type Ranked } from '../bests';
+import type { SwimEvent } from '../events';
 import { inSeason, type Season } from './seasons';
 
 /** One event over one season. */
 export interface EventSeason<T extends Ranked> {
-  /** Oldest first, with those that don't count. */
+  /** In no set order, with those that don't count. */
   swims: T[];
-  /** The ids of the swims that were a personal best on the day, earlier seasons considered. */
-  bestsOnTheDay: Set<string>;
+  /** The personal best as the season began. */
+  broughtIn: T | undefined;
   fastest: T | undefined;
+  /**
+   * The fastest against the best brought in or, in a new event, against the season's first swim.
+   * Negative is faster. Undefined until there are two swims to compare.
+   */
   dropMs: number | undefined;
 }
 
-/** No season means all time. */
+function firstOfSeveral<T extends Ranked>(swims: readonly T[]): T | undefined {
+  if (swims.length < 2) return undefined;
+  return swims.reduce((first, swim) => (compareByDate(swim, first) < 0 ? swim : first));
+}
+
+/** Takes all of a swimmer's swims of `event`. No season means all time. */
 export function eventSeason<T extends Ranked>(
-  log: EventLog<T>,
+  ofEvent: readonly T[],
+  event: SwimEvent,
   season: Season | undefined,
 ): EventSeason<T> {
-  const swims = log.swims.filter((swim) => inSeason(swim, season)).sort(compareByDate);
-  const earlier = season ? log.swims.filter(({ swamAt }) => swamAt < season.from) : [];
-  // Of earlier seasons only the best matters, so the rest need no sorting.
-  const broughtIn = bestOf(earlier, log.latest);
-  const ranked = broughtIn ? [broughtIn, ...swims] : swims;
+  const swims = ofEvent.filter((swim) => inSeason(swim, season));
+  const earlier = season ? ofEvent.filter(({ swamAt }) => swamAt < season.from) : [];
+  const broughtIn = bestOf(earlier, event);
+  const fastest = bestOf(swims, event);
+  const baseline = broughtIn ?? firstOfSeveral(swims.filter(counts));
   return {
     swims,
-    bestsOnTheDay: bestsWhenSwum(ranked),
-    fastest: bestOf(swims, log.latest),
-    dropMs: seasonDrop(ranked, log.latest, season),
+    broughtIn,
+    fastest,
+    dropMs: fastest && baseline && fastest.totalMs - baseline.totalMs,
   };
 }

@@ -1,12 +1,15 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
 import { event, swim } from '../test/performances';
-import { seasonBestCount, seasonDrop } from './seasonFigures';
+import { eventSeason } from './eventSeason';
+import { seasonBestCount } from './seasonFigures';
 import { DEFAULT_SEASON_START, inSeason, seasonAt, seasonsWith } from './seasons';
 
 const labelAt = (instant, start = DEFAULT_SEASON_START) => seasonAt(instant, start).label;
 const on = (date, seconds, extra = {}) =>
   swim('100 FR SCM', seconds, { swamAt: `${date}T12:00:00.000Z`, ...extra });
+
+const seasonDrop = (swims, raced, season) => eventSeason(swims, raced, season).dropMs;
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -57,7 +60,7 @@ describe("a season's figures", () => {
 
   it('have no drop without two swims of the event to compare', () => {
     expect(
-      seasonDrop([on('2026-10-01', 75), swim('100 FR LCM', 70)], free, season),
+      seasonDrop([on('2026-10-01', 75), on('2026-11-01', 70, { unfinished: true })], free, season),
     ).toBeUndefined();
     expect(seasonDrop([on('2026-05-01', 75)], free, season)).toBeUndefined();
   });

@@ -28,8 +28,8 @@ function periodName(season: Season | undefined): string {
 
 /** An event's personal best, and its drop and chart over the chosen season. */
 export function SeasonCard({ shown, onSeason, onOpen }: Props): ReactElement {
-  const { log, swims, season, fastest, dropMs } = shown;
-  const plot = useMemo(() => plotSwims(swims), [swims]);
+  const { log, swims, season, broughtIn, fastest, dropMs } = shown;
+  const plot = useMemo(() => plotSwims(swims, broughtIn), [swims, broughtIn]);
   return (
     <Card look="feature" testID="season-card" style={styles.card}>
       <WaterLines />
@@ -60,12 +60,7 @@ export function SeasonCard({ shown, onSeason, onOpen }: Props): ReactElement {
       )}
       {plot ? (
         <>
-          <SeasonChart
-            plot={plot}
-            bestId={log.best?.id}
-            bestsOnTheDay={shown.bestsOnTheDay}
-            onOpen={onOpen}
-          />
+          <SeasonChart plot={plot} bestId={log.best?.id} onOpen={onOpen} />
           <ChartKey crowded={plot.specks.length > 0} />
         </>
       ) : (

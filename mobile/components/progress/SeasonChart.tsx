@@ -12,7 +12,6 @@ import { measure, palette, typeface } from '@/theme';
 interface Props {
   plot: SeasonPlot<Swim>;
   bestId: string | undefined;
-  bestsOnTheDay: Set<string>;
   onOpen: (swim: Swim) => void;
 }
 
@@ -31,7 +30,7 @@ function summaryOf({ points, count }: SeasonPlot<Swim>): string {
 }
 
 /** Times by date. A touch opens the nearest point, so that close points need no exact aim. */
-export function SeasonChart({ plot, bestId, bestsOnTheDay, onOpen }: Props): ReactElement {
+export function SeasonChart({ plot, bestId, onOpen }: Props): ReactElement {
   const [width, setWidth] = useState(0);
   const [aimedAt, setAimedAt] = useState<Point>();
   const left = LETTER_WIDTH * Math.max(...plot.times.map(({ label }) => label.length)) + 18;
@@ -48,8 +47,8 @@ export function SeasonChart({ plot, bestId, bestsOnTheDay, onOpen }: Props): Rea
     return false;
   };
 
-  const dot = ({ swim, x, y }: Point): ReactElement => {
-    const colour = bestsOnTheDay.has(swim.id) ? palette.best : palette.onFeature;
+  const dot = ({ swim, x, y, bestOnTheDay }: Point): ReactElement => {
+    const colour = bestOnTheDay ? palette.best : palette.onFeature;
     return (
       <Circle
         key={swim.id}

@@ -13,14 +13,13 @@ import { circumstancesOf, voidTagOf } from './swimWording';
 
 interface Props {
   swim: Swim;
-  bestId: string | undefined;
-  /** The ids of the swims that were a personal best when they were swum. */
-  bestsOnTheDay: Set<string>;
+  best: boolean;
+  bestOnTheDay: boolean;
   onPress: (swim: Swim) => void;
 }
 
 /** One swim in a list of an event's swims. */
-export function SwimRow({ swim, bestId, bestsOnTheDay, onPress }: Props): ReactElement {
+export function SwimRow({ swim, best, bestOnTheDay, onPress }: Props): ReactElement {
   const voidTag = voidTagOf(swim);
   return (
     <Pressable
@@ -34,11 +33,7 @@ export function SwimRow({ swim, bestId, bestsOnTheDay, onPress }: Props): ReactE
           <AppText look="largeFigure" tint={voidTag ? 'quiet' : 'text'}>
             {formatTime(swim.totalMs)}
           </AppText>
-          {swim.id === bestId ? (
-            <Tag best>PB</Tag>
-          ) : (
-            bestsOnTheDay.has(swim.id) && <Tag>Was PB</Tag>
-          )}
+          {best ? <Tag best>PB</Tag> : bestOnTheDay && <Tag>Was PB</Tag>}
           {voidTag && <Tag>{voidTag}</Tag>}
         </View>
         <AppText look="detail">{circumstancesOf(swim)}</AppText>

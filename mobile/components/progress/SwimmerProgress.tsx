@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { eventName } from '@swim/domain/events';
 import type { Swim } from '@swim/domain/records/swim';
 import type { Swimmer } from '@swim/domain/records/swimmer';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useEventLogs } from '@/hooks/useEventLogs';
@@ -11,14 +10,14 @@ import { useProgressChoice } from '@/hooks/useProgressChoice';
 import { measure } from '@/theme';
 
 import { Dropdown } from '../core/Dropdown';
-import { Page, pageContent } from '../core/Page';
+import { Page } from '../core/Page';
 import { Stack } from '../core/Stack';
 import { BestsList } from './BestsList';
 import { type ListName, ListTabs } from './ListTabs';
 import { NoSwims } from './NoSwims';
 import { ProLinks } from './ProLinks';
 import { SeasonCard } from './SeasonCard';
-import { SwimRow } from './SwimRow';
+import { SwimList } from './SwimList';
 
 interface Props {
   swimmer: Swimmer;
@@ -34,10 +33,6 @@ export function SwimmerProgress({ swimmer, picker }: Props): ReactElement {
   const logs = useEventLogs(swimmer.id);
   const { shown, chooseEvent, chooseSeason } = useProgressChoice(logs);
   const [list, setList] = useState<ListName>('bests');
-  const history = useMemo(
-    () => (shown && list === 'history' ? [...shown.swims].reverse() : []),
-    [shown, list],
-  );
   const [firstName = ''] = swimmer.name.split(' ');
   const whose = firstName.length > LONGEST_NAME_IN_TITLE ? 'The' : `${firstName}’s`;
 
@@ -79,20 +74,11 @@ export function SwimmerProgress({ swimmer, picker }: Props): ReactElement {
       label={`Progress · ${shown.season?.label ?? 'All time'}`}
       title={`${whose} ${shown.season ? 'season' : 'progress'}`}
     >
-      <FlashList
-        data={history}
-        keyExtractor={({ id }) => id}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={pageContent}
-        ListHeaderComponent={header}
-        renderItem={({ item }) => (
-          <SwimRow
-            swim={item}
-            bestId={shown.log.best?.id}
-            bestsOnTheDay={shown.bestsOnTheDay}
-            onPress={open}
-          />
-        )}
+      <SwimList
+        swims={list === 'history' ? shown.swims : undefined}
+        ofEvent={shown.log.swims}
+        header={header}
+        onPress={open}
       />
     </Page>
   );
