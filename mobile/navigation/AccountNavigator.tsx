@@ -1,7 +1,13 @@
-import { DefaultTheme, type InitialState, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  type InitialState,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactElement, useState } from 'react';
 
+import { ReminderAlert } from '@/components/meets/ReminderAlert';
 import type { StackRoutes, TabRoutes } from '@/lib/routes';
 import { useAccountStore } from '@/store/hooks';
 import { palette } from '@/theme';
@@ -34,8 +40,15 @@ export function AccountNavigator({ firstTab }: { firstTab: keyof TabRoutes }): R
     const interrupted = draft ? [{ name: 'Review' }] : race ? [{ name: 'Watch' }] : [];
     return { routes: [{ name: 'Tabs', params: { screen: firstTab } }, ...interrupted] };
   });
+  const container = useNavigationContainerRef();
+  // Absent until the navigator is ready, which a tapped notification must wait for.
+  const [route, setRoute] = useState<string>();
+  const noteRoute = (): void => setRoute(container.getRootState()?.routes.at(-1)?.name);
   return (
     <NavigationContainer
+      ref={container}
+      onReady={noteRoute}
+      onStateChange={noteRoute}
       theme={THEME}
       initialState={initialState}
       documentTitle={{ enabled: false }}
@@ -53,6 +66,7 @@ export function AccountNavigator({ firstTab }: { firstTab: keyof TabRoutes }): R
           <Screen key={name} name={name} component={component} />
         ))}
       </Navigator>
+      {route !== undefined && <ReminderAlert route={route} />}
     </NavigationContainer>
   );
 }

@@ -1,7 +1,17 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
-import { Page } from '@/components/core/Page';
+import type { MeetRoutes } from '@/lib/routes';
+import { MeetListScreen } from '@/screens/MeetListScreen';
+import { MeetScreen } from '@/screens/MeetScreen';
+
+const { Navigator, Screen } = createNativeStackNavigator<MeetRoutes>();
 
 export function MeetsStack(): ReactElement {
-  return <Page label="Meets">{null}</Page>;
+  return (
+    <Navigator initialRouteName="MeetList" screenOptions={{ headerShown: false }}>
+      <Screen name="MeetList" component={MeetListScreen} />
+      <Screen name="Meet" component={MeetScreen} />
+    </Navigator>
+  );
 }

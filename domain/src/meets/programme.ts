@@ -22,7 +22,7 @@ export function compareCalls({ entry: a }: Call, { entry: b }: Call): number {
   return Date.parse(a.callingRoomAt) - Date.parse(b.callingRoomAt) || (a.id < b.id ? -1 : 1);
 }
 
-export const remindAt = ({ entry, meet }: Call): number =>
+export const remindAt = ({ entry, meet }: Pick<Call, 'entry' | 'meet'>): number =>
   Date.parse(entry.callingRoomAt) - meet.reminderLeadMin * MINUTE_MS;
 
 export const dayOf = ({ entry, meet }: Call): string => wallTime(entry.startAt, meet.timeZone).day;

@@ -1,10 +1,11 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { type Call, compareCalls } from '@swim/domain/meets/programme';
+import type { Meet } from '@swim/domain/records/meet';
 import type { Swim } from '@swim/domain/records/swim';
 import { resultOf } from '@swim/domain/results';
 
 import type { AccountState } from '../types';
-import { selectMeetEvents, selectRecord, selectSwimsOf } from './records';
+import { selectMeetEvents, selectMeets, selectRecord, selectSwimsOf } from './records';
 import { selectSquad } from './swimmers';
 
 const swimsByEntry = weakMapMemoize((swims: Swim[]): Map<string, Swim[]> => {
@@ -49,4 +50,8 @@ export const selectSquadProgramme = createSelector(
     const timeable = new Set(squad);
     return programme.filter(({ swimmer }) => timeable.has(swimmer));
   },
+);
+
+export const selectMeetsByDate = createSelector(selectMeets, (meets): Meet[] =>
+  [...meets].sort((a, b) => Date.parse(a.startDate) - Date.parse(b.startDate)),
 );
