@@ -117,7 +117,7 @@ test('a long press ends at its first instant, and Review asks about the missed w
   await page.reload();
   await press(page, 'Finished the 100');
   await expect(page.getByTestId('pb-banner')).toBeVisible();
-  await press(page, 'Edit the 75 split, 50.00');
+  await press(page, /^Edit 75 50.00/);
   await inspect(page, 'review-split');
   await choose(page, '50');
   await press(page, 'Set the 50 split');

@@ -10,7 +10,9 @@ import { EmptyState } from '@/components/core/EmptyState';
 import { Page } from '@/components/core/Page';
 import { Stack } from '@/components/core/Stack';
 import { Tiles } from '@/components/core/Tiles';
+import { UpNextCard } from '@/components/meets/UpNextCard';
 import { LimitNotice } from '@/components/swimmers/LimitNotice';
+import { SyncNotice } from '@/components/sync/SyncNotice';
 import { useArm } from '@/hooks/useArm';
 import { useSwimmerLimit } from '@/hooks/useSwimmerLimit';
 import type { RouteProps } from '@/lib/routes';
@@ -66,7 +68,8 @@ export function CaptureScreen({ route }: RouteProps<'Capture'>): ReactElement {
     >
       <StorageNotice />
       {saved && <JustSaved swim={saved} setup={setup} onDone={dismissSaved} />}
-      {exceeded && <LimitNotice withLink />}
+      <SyncNotice />
+      {exceeded ? <LimitNotice withLink /> : <UpNextCard />}
       {setup && (
         <SetupFields setup={setup}>
           <Tiles

@@ -40,7 +40,8 @@ export function Dropdown<Value extends string>(props: Props<Value>): ReactElemen
       autoScroll={false}
       maxHeight={measure.control * 5.6}
       props={{
-        role: 'button',
+        // TouchableOpacity does not pass `role` on.
+        accessibilityRole: 'button',
         'aria-label': `${label.label}: ${current?.label ?? 'none'}`,
         'aria-expanded': open,
       }}

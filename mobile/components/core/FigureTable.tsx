@@ -13,7 +13,7 @@ export interface FigureRow {
   /** Under the row. A problem blocks saving; a note does not. */
   problem?: string;
   note?: string;
-  press?: { label: string; onPress: () => void };
+  onEdit?: () => void;
 }
 
 interface Props {
@@ -23,6 +23,10 @@ interface Props {
 }
 
 const NARROW_WINDOW = 360;
+
+function editLabel({ label, cells, problem, note }: FigureRow): string {
+  return ['Edit', label, ...cells.map(({ text }) => text), problem, note].filter(Boolean).join(' ');
+}
 
 /** A card of times in right-aligned columns, each as wide as its longest figure needs. */
 export function FigureTable({ headings, rows }: Props): ReactElement {
@@ -85,12 +89,12 @@ export function FigureTable({ headings, rows }: Props): ReactElement {
         ))}
       </View>
       {rows.map((row, index) =>
-        row.press ? (
+        row.onEdit ? (
           <Pressable
             key={index}
             role="button"
-            aria-label={row.press.label}
-            onPress={row.press.onPress}
+            aria-label={editLabel(row)}
+            onPress={row.onEdit}
             style={({ pressed }) => [styles.row, pressed && styles.pressed]}
           >
             {body(row)}

@@ -2,7 +2,6 @@ import type { Problems } from '@swim/domain/records/fields';
 import type { Performance, Split } from '@swim/domain/records/swim';
 import { type Draft, freeWalls } from '@swim/domain/review/draft';
 import { lapNotes } from '@swim/domain/review/notes';
-import { formatTime } from '@swim/domain/time/format';
 import { type ReactElement, useState } from 'react';
 
 import { ActionButton } from '../core/ActionButton';
@@ -31,10 +30,7 @@ export function SplitsEditor({ draft, best, problems, onChange }: Props): ReactE
         extras={(split, index) => ({
           problem: problems[`splits.${index}`],
           note: notes[index],
-          press: {
-            label: `Edit the ${split.distance} split, ${formatTime(split.cumulativeMs)}`,
-            onPress: () => setSheet({ split }),
-          },
+          onEdit: () => setSheet({ split }),
         })}
       />
       {freeWalls(draft).length > 0 && (

@@ -12,7 +12,7 @@ interface Props {
   best: Performance | undefined;
   /** For each cumulative time. */
   testID?: string;
-  extras?: (lap: Lap, index: number) => Pick<FigureRow, 'problem' | 'note' | 'press'>;
+  extras?: (lap: Lap, index: number) => Pick<FigureRow, 'problem' | 'note' | 'onEdit'>;
 }
 
 function gapCell(gap: number | undefined): FigureRow['cells'][number] {

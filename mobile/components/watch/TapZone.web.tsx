@@ -15,7 +15,8 @@ export function TapZone({ label, taps, children, controls }: TapZoneProps): Reac
     };
     // The space bar is a tap wherever the focus is, so that it never presses Undo.
     const onKey = (event: KeyboardEvent): void => {
-      if (event.key !== ' ' && !(event.key === 'Enter' && event.target === zone)) return;
+      if (event.key !== ' ' && !(event.key === 'Enter' && zone.contains(event.target as Node)))
+        return;
       event.preventDefault();
       event.stopPropagation();
       if (!event.repeat) taps[event.type === 'keyup' ? 'up' : 'down'](event.key, event.timeStamp);
@@ -33,8 +34,9 @@ export function TapZone({ label, taps, children, controls }: TapZoneProps): Reac
   }, [taps]);
   return (
     <>
-      <View ref={view} role="button" aria-label={label} testID="tap-zone" style={styles.zone}>
-        <View style={styles.face}>{children}</View>
+      <View ref={view} testID="tap-zone" style={styles.zone}>
+        {children}
+        <View role="button" aria-label={label} style={StyleSheet.absoluteFill} />
       </View>
       {controls}
     </>
@@ -43,6 +45,4 @@ export function TapZone({ label, taps, children, controls }: TapZoneProps): Reac
 
 const styles = StyleSheet.create({
   zone: { flex: 1, overflow: 'hidden' },
-  // A finger's events follow the element that it hit, which must outlive every redraw.
-  face: { flex: 1, pointerEvents: 'none' },
 });
