@@ -66,5 +66,13 @@ const styles = StyleSheet.create({
     borderTopColor: palette.cardBorder,
     elevation: 0,
   },
-  label: { fontFamily: typeface.medium, fontSize: 12, lineHeight: 16, marginHorizontal: -5 },
+  label: {
+    fontFamily: typeface.medium,
+    fontSize: 12,
+    lineHeight: 16,
+    width: 72,
+    maxWidth: 72,
+    textAlign: 'center',
+    userSelect: 'none',
+  },
 });

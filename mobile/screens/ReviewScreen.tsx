@@ -21,6 +21,8 @@ import { useAccountState, useAccountStore } from '@/store/hooks';
 import { selectBest } from '@/store/selectors/capture';
 import { selectRecord } from '@/store/selectors/records';
 
+const SPLITS_AT_A_GLANCE = 4;
+
 export function ReviewScreen(): ReactElement | null {
   const draft = useAccountState((state) => state.capture.draft);
   useRaceClock();
@@ -48,6 +50,9 @@ function DraftReview({ draft }: { draft: Draft }): ReactElement {
     else save.run();
   };
 
+  const readOut = !blocked && <ReadOutCards swim={draft} best={best} />;
+  const summaryFirst = draft.splits.length > SPLITS_AT_A_GLANCE && !draft.asking;
+
   return (
     <Page
       label={draft.updatedAt ? 'Edit swim' : 'Review swim'}
@@ -71,8 +76,9 @@ function DraftReview({ draft }: { draft: Draft }): ReactElement {
       <ResultCard swim={draft} undecided={blocked} />
       <ProblemText>{problems.totalMs ?? problems.distance ?? problems.swamAt}</ProblemText>
       <DraftQuestion draft={draft} earlier={earlier} onChange={change} />
+      {summaryFirst && readOut}
       <SplitsEditor draft={draft} best={best} problems={problems} onChange={change} />
-      {!blocked && <ReadOutCards swim={draft} best={best} />}
+      {!summaryFirst && readOut}
       {!blocked && <AnalysisCard swim={draft} />}
       <DraftDetails draft={draft} onChange={change} />
       {discarding && (

@@ -29,6 +29,9 @@ export const typeface = {
   figures: 'Cousine_400Regular',
 } as const;
 
+/** The width of each character of the figures' face, in ems. */
+export const FIGURE_WIDTH = 0.6;
+
 export const lettering = {
   title: { fontFamily: typeface.medium, fontSize: 28, lineHeight: 35, letterSpacing: -0.84 },
   section: { fontFamily: typeface.medium, fontSize: 20, lineHeight: 26, letterSpacing: -0.4 },

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { measure, palette } from '@/theme';
+import { FIGURE_WIDTH, lettering, measure, palette } from '@/theme';
 
 import { AppText } from './AppText';
 import { ProblemText } from './ProblemText';
@@ -30,36 +30,35 @@ function editLabel({ label, cells, problem, note }: FigureRow): string {
 
 /** A card of times in right-aligned columns, each as wide as its longest figure needs. */
 export function FigureTable({ headings, rows }: Props): ReactElement {
-  const look = useWindowDimensions().width < NARROW_WINDOW ? 'detail' : 'figure';
-  const [labelHeading = '', ...cellHeadings] = headings;
-  const shareOf = (heading: string, texts: string[]): { flex: number } => ({
-    flex: Math.max(heading.length, ...texts.map((text) => text.length)) + 1,
+  const narrow = useWindowDimensions().width < NARROW_WINDOW;
+  const fontSize = narrow ? 12 : lettering.figure.fontSize;
+  const inset = { paddingHorizontal: narrow ? 10 : 16 };
+  const widths = headings.slice(1).map((heading, column) => {
+    const longest = Math.max(
+      heading.length,
+      ...rows.map(({ cells }) => cells[column]?.text.length ?? 0),
+    );
+    return {
+      flexBasis: Math.ceil((longest + 1) * fontSize * FIGURE_WIDTH),
+      flexGrow: 1,
+      flexShrink: 0,
+    };
   });
-  const labelShare = shareOf(
-    labelHeading,
-    rows.map(({ label }) => label),
-  );
-  const shares = cellHeadings.map((heading, column) =>
-    shareOf(
-      heading,
-      rows.map(({ cells }) => cells[column]?.text ?? ''),
-    ),
-  );
   const body = ({ label, cells, problem, note }: FigureRow): ReactElement => (
     <>
       <View style={styles.cells}>
-        <AppText look="strong" maxFontSizeMultiplier={1.2} style={labelShare}>
+        <AppText look="strong" maxFontSizeMultiplier={1.2} style={styles.label}>
           {label}
         </AppText>
         {cells.map(({ text, tone, testID }, column) => (
           <AppText
             key={column}
-            look={look}
+            look="figure"
             tint={tone ?? 'text'}
             align="right"
             testID={testID}
-            maxFontSizeMultiplier={1.2}
-            style={shares[column]}
+            maxFontSizeMultiplier={1.1}
+            style={[{ fontSize }, widths[column]]}
           >
             {text}
           </AppText>
@@ -75,14 +74,14 @@ export function FigureTable({ headings, rows }: Props): ReactElement {
   );
   return (
     <RowCard>
-      <View style={[styles.cells, styles.headings]}>
+      <View style={[styles.cells, styles.headings, inset]}>
         {headings.map((heading, column) => (
           <AppText
             key={column}
             look="label"
             align={column > 0 ? 'right' : undefined}
             maxFontSizeMultiplier={1.2}
-            style={[styles.heading, shares[column - 1] ?? labelShare]}
+            style={[styles.heading, widths[column - 1] ?? styles.label]}
           >
             {heading}
           </AppText>
@@ -95,12 +94,12 @@ export function FigureTable({ headings, rows }: Props): ReactElement {
             role="button"
             aria-label={editLabel(row)}
             onPress={row.onEdit}
-            style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+            style={({ pressed }) => [styles.row, inset, pressed && styles.pressed]}
           >
             {body(row)}
           </Pressable>
         ) : (
-          <View key={index} style={styles.row}>
+          <View key={index} style={[styles.row, inset]}>
             {body(row)}
           </View>
         ),
@@ -111,13 +110,13 @@ export function FigureTable({ headings, rows }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   cells: { flexDirection: 'row', alignItems: 'center' },
-  headings: { paddingHorizontal: 16, paddingTop: 14, paddingBottom: 6 },
+  label: { flexBasis: 84, flexGrow: 1 },
+  headings: { paddingTop: 14, paddingBottom: 6 },
   heading: { letterSpacing: 0.5 },
   row: {
     minHeight: measure.target,
     justifyContent: 'center',
     gap: 2,
-    paddingHorizontal: 16,
     paddingVertical: 6,
   },
   pressed: { backgroundColor: palette.inset },

@@ -59,7 +59,7 @@ export function ResultCard({ swim, undecided, saved }: Props): ReactElement {
       </Stack>
       <Stack gap={2}>
         <Headline tint={tint}>
-          {outcome === 'void' ? notCounted : outcome ? HEADLINES[outcome] : 'Time so far'}
+          {outcome === 'void' ? notCounted : outcome ? HEADLINES[outcome] : 'Check this swim'}
         </Headline>
         <Stack across="spread" gap={0} style={{ flexWrap: 'wrap' }}>
           <AppText look="hugeFigure" tint={tint} testID={saved ? undefined : 'review-total'}>

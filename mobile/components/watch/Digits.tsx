@@ -2,10 +2,11 @@ import { type Anchor, reanchor } from '@swim/domain/stopwatch/clock';
 import { formatTime } from '@swim/domain/time/format';
 import { LONGEST_SWIM_MS } from '@swim/domain/time/limits';
 import { type ReactElement, useEffect, useState } from 'react';
-import { StyleSheet, Text, useWindowDimensions } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
+import { useContentWidth } from '@/hooks/useContentWidth';
 import { readClocks } from '@/lib/device/clocks';
-import { measure, palette, typeface } from '@/theme';
+import { FIGURE_WIDTH, palette, typeface } from '@/theme';
 
 interface Props {
   /** Absent while the watch is armed. */
@@ -16,8 +17,6 @@ interface Props {
 
 /** Not a multiple of ten, so that the last digit keeps turning. */
 const REDRAW_MS = 33;
-/** The width of one of Cousine's figures, in ems. */
-const FIGURE_WIDTH = 0.6;
 
 const elapsedNow = (anchor?: Anchor): number =>
   anchor ? Math.max(0, Math.min(reanchor(anchor, readClocks()).elapsed, LONGEST_SWIM_MS)) : 0;
@@ -37,7 +36,7 @@ export function Digits({ anchor, stoppedAt, onOvertime }: Props): ReactElement {
   }, [anchor, running, onOvertime]);
 
   const text = formatTime(stoppedAt ?? elapsed);
-  const width = Math.min(useWindowDimensions().width, measure.column) - 2 * measure.gutter;
+  const width = useContentWidth();
   const fontSize = Math.floor(width / (FIGURE_WIDTH * Math.max(7.4, text.length)));
   return (
     <Text

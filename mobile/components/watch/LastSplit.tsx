@@ -5,7 +5,8 @@ import { formatGap, formatTime } from '@swim/domain/time/format';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { palette, type Tint } from '@/theme';
+import { useContentWidth } from '@/hooks/useContentWidth';
+import { FIGURE_WIDTH, palette } from '@/theme';
 
 import { AppText } from '../core/AppText';
 import { Stack } from '../core/Stack';
@@ -16,42 +17,46 @@ interface Props {
   best?: Performance;
 }
 
-function figure(label: string, text: string | undefined, tint: Tint = 'onFeature'): ReactElement {
-  return (
-    <Stack grow={1} gap={0}>
-      <AppText
-        look="largeFigure"
-        tint={tint}
-        align="center"
-        allowFontScaling={false}
-        style={styles.figure}
-      >
-        {text ?? '–'}
-      </AppText>
-      <AppText look="label" tint="quietOnFeature" align="center" maxFontSizeMultiplier={1.2}>
-        {label}
-      </AppText>
-    </Stack>
-  );
-}
+const LARGEST_FIGURE = 28;
 
 export function LastSplit({ event, lap, best }: Props): ReactElement {
   const gap = lap && gapAt(lap, best);
-  const wall = lap ? `${lap.distance} ${POOLS[event.course].unit}` : 'Split';
+  const figures: { label: string; text?: string; ahead?: boolean }[] = [
+    {
+      label: lap ? `${lap.distance} ${POOLS[event.course].unit}` : 'Split',
+      text: lap && formatTime(lap.cumulativeMs),
+    },
+    { label: 'Last lap', text: lap && formatTime(lap.lapMs) },
+  ];
+  if (best) {
+    const against = gap === undefined ? {} : { text: formatGap(gap), ahead: gap < 0 };
+    figures.push({ label: 'vs PB', ...against });
+  }
+  const longest = Math.max(...figures.map(({ text = '' }) => text.length));
+  const fitting = useContentWidth() / figures.length / ((longest + 0.5) * FIGURE_WIDTH);
+  const size = { fontSize: Math.min(LARGEST_FIGURE, Math.floor(fitting)), lineHeight: 34 };
   return (
     <Stack across="top" gap={0} testID="last-split" style={styles.row}>
-      {figure(wall, lap && formatTime(lap.cumulativeMs))}
-      {figure('Last lap', lap && formatTime(lap.lapMs))}
-      {best &&
-        (gap === undefined
-          ? figure('vs PB', undefined)
-          : figure('vs PB', formatGap(gap), gap < 0 ? 'best' : 'onFeature'))}
+      {figures.map(({ label, text = '–', ahead }) => (
+        <Stack key={label} grow={1} gap={0}>
+          <AppText
+            look="figure"
+            tint={ahead ? 'best' : 'onFeature'}
+            align="center"
+            allowFontScaling={false}
+            style={size}
+          >
+            {text}
+          </AppText>
+          <AppText look="label" tint="quietOnFeature" align="center" maxFontSizeMultiplier={1.2}>
+            {label}
+          </AppText>
+        </Stack>
+      ))}
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingTop: 14, borderTopWidth: 1, borderTopColor: palette.lineOnFeature },
-  // Three times of eight figures fit a 320-point screen.
-  figure: { letterSpacing: -1.3 },
+  row: { paddingTop: 10, borderTopWidth: 1, borderTopColor: palette.lineOnFeature },
 });
