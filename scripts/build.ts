@@ -41,6 +41,7 @@ await build({
     worker: 'server/src/scoreboard/recognition/worker.ts',
   },
   outdir: 'dist/server',
+  banner: { js: '#!/usr/bin/env node' },
   bundle: true,
   platform: 'node',
   format: 'esm',

@@ -7,6 +7,7 @@ export function spawnExpo(args: string[], env: NodeJS.ProcessEnv = {}): ChildPro
   return spawn(process.execPath, [cli, ...args], {
     cwd: new URL('../mobile', import.meta.url),
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
-    stdio: 'inherit',
+    // A build also runs inside `npm pack`, whose callers read the tarball's name from stdout.
+    stdio: args[0] === 'export' ? ['ignore', 2, 2] : 'inherit',
   });
 }
