@@ -68,6 +68,7 @@ export function useBoardImport(race: PhotographedRace): BoardImport {
   const [kind, setKind] = useState<SheetKind>('results');
   const [rows, setRows] = useState<TypedRow[]>();
   const [saved, setSaved] = useState<RowLink[]>();
+  const [tried, setTried] = useState<{ rows?: TypedRow[]; kind: SheetKind }>();
   const candidates = squad.map((swimmer) => ({
     ...swimmer,
     lane: entryIn(race, swimmer.id)?.lane,
@@ -75,6 +76,7 @@ export function useBoardImport(race: PhotographedRace): BoardImport {
   const links = (rows ?? []).map((row) => linkOf(store.getState(), row, kind, race));
 
   const confirm = useAttempt(async () => {
+    setTried({ rows, kind });
     const linked = links.filter((link) => link !== undefined);
     const edits = linked.flatMap(editsOf);
     if (edits.length === 0) {
@@ -94,7 +96,9 @@ export function useBoardImport(race: PhotographedRace): BoardImport {
     receive: (recognised) => setRows(typedRowsOf(recognised, candidates)),
     links,
     suggestions: suggestionsFor(rows ?? [], candidates),
-    confirm,
+    // An edit answers the problem, so it goes.
+    confirm:
+      tried?.rows === rows && tried?.kind === kind ? confirm : { ...confirm, problem: undefined },
     saved,
   };
 }

@@ -1,5 +1,5 @@
 import { type ReactElement, useRef } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/core/ActionButton';
 import { Page } from '@/components/core/Page';
@@ -10,6 +10,7 @@ import { useAttempt } from '@/hooks/useAttempt';
 import { useBack } from '@/hooks/useBack';
 import { exportPicture } from '@/lib/device/exportPicture';
 import type { RouteProps } from '@/lib/routes';
+import { measure, palette } from '@/theme';
 
 const LABEL = 'Athletic Passport';
 
@@ -32,7 +33,7 @@ function PassportPage({ swimmer, swims }: SwimmerPageProps): ReactElement {
   return (
     <Page label={LABEL} leave={useBack()} footer={footer}>
       {/* A view that only lays out has no native counterpart to picture, unless it is kept. */}
-      <View ref={card} collapsable={false}>
+      <View ref={card} collapsable={false} style={styles.picture}>
         <PassportCard swimmer={swimmer} swims={swims} />
       </View>
     </Page>
@@ -44,3 +45,8 @@ export function PassportScreen({ route }: RouteProps<'Passport'>): ReactElement 
     <SwimmerGate forViewers label={LABEL} swimmerId={route.params.swimmerId} page={PassportPage} />
   );
 }
+
+const styles = StyleSheet.create({
+  // A margin in the picture: its corners would otherwise be clear, which chat apps show as black.
+  picture: { padding: measure.row, marginHorizontal: -measure.row, backgroundColor: palette.page },
+});

@@ -18,7 +18,7 @@ export interface PhotographedRace {
   entries: readonly MeetEvent[];
 }
 
-export type ImportedSwim = Omit<Swim, 'updatedAt'>;
+type ImportedSwim = Omit<Swim, 'updatedAt'>;
 
 /** What Confirm does with a linked row. */
 export type RowOutcome =
@@ -75,7 +75,7 @@ function looseResult(swims: readonly Swim[], incoming: ImportedSwim): Swim | und
   );
 }
 
-export interface Importing {
+interface Importing {
   /** The linked swimmer's swims. */
   swims: readonly Swim[];
   /** Epoch milliseconds. */

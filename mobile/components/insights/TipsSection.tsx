@@ -12,7 +12,6 @@ import { AppText } from '../core/AppText';
 import { Card } from '../core/Card';
 import { EmptyState } from '../core/EmptyState';
 import { Labelled } from '../core/Labelled';
-import { Stack } from '../core/Stack';
 import { CallProblem } from '../paywall/CallProblem';
 
 interface Props {
@@ -36,26 +35,24 @@ export function TipsSection({ swimmerId, swims }: Props): ReactElement {
   }
   return (
     <Labelled label="Tips" aside={latest && `Written ${shortDate(latest.createdAt)}`}>
-      <Card>
-        {latest?.tips.map(({ text, basedOnSwimIds }) => (
-          <Stack key={text} gap={2} testID="tip">
-            <AppText>{text}</AppText>
-            <AppText look="detail">From {countOf(basedOnSwimIds.length, 'swim')}</AppText>
-          </Stack>
-        )) ?? (
-          <AppText tint="quiet">
-            Tap Refresh for tips written from this swimmer’s own times and splits.
-          </AppText>
-        )}
-        <CallProblem error={refresh.error} />
-        <ActionButton
-          look={latest ? 'outline' : 'main'}
-          icon="refresh-cw"
-          label="Refresh"
-          busy={refresh.busy}
-          onPress={refresh.run}
-        />
-      </Card>
+      {latest?.tips.map(({ text, basedOnSwimIds }) => (
+        <Card key={text} testID="tip">
+          <AppText>{text}</AppText>
+          <AppText look="detail">From {countOf(basedOnSwimIds.length, 'swim')}</AppText>
+        </Card>
+      )) ?? (
+        <AppText tint="quiet">
+          Tap Refresh for tips written from this swimmer’s own times and splits.
+        </AppText>
+      )}
+      <CallProblem error={refresh.error} />
+      <ActionButton
+        look={latest ? 'outline' : 'main'}
+        icon="refresh-cw"
+        label="Refresh"
+        busy={refresh.busy}
+        onPress={refresh.run}
+      />
     </Labelled>
   );
 }

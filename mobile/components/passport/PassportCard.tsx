@@ -7,10 +7,10 @@ import { seasonAt } from '@swim/domain/progress/seasons';
 import type { Swim } from '@swim/domain/records/swim';
 import type { Swimmer } from '@swim/domain/records/swimmer';
 import { formatTime } from '@swim/domain/time/format';
+import { format } from 'date-fns';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { shortDate } from '@/lib/dates';
 import { countOf } from '@/lib/wording';
 import { useAccountState } from '@/store/hooks';
 import { measure, palette } from '@/theme';
@@ -26,6 +26,9 @@ interface Props {
   swimmer: Swimmer;
   swims: Swim[];
 }
+
+/** A longer name is set smaller, so that the picture holds all of it. */
+const LONGEST_HEADLINE = 24;
 
 function Count({ label, count }: { label: string; count: number }): ReactElement {
   return (
@@ -59,7 +62,13 @@ export function PassportCard({ swimmer, swims }: Props): ReactElement {
         Passport · {season.label}
       </AppText>
       <Stack gap={2}>
-        <Headline tint="onFeature">{swimmer.name}</Headline>
+        {swimmer.name.length <= LONGEST_HEADLINE ? (
+          <Headline tint="onFeature">{swimmer.name}</Headline>
+        ) : (
+          <AppText role="heading" look="section" tint="onFeature">
+            {swimmer.name}
+          </AppText>
+        )}
         <AppText look="detail" tint="quietOnFeature">
           {[`Born ${swimmer.birthYear}`, swimmer.club].filter(Boolean).join(' · ')}
         </AppText>
@@ -82,7 +91,7 @@ export function PassportCard({ swimmer, swims }: Props): ReactElement {
                 {eventName(best)}
               </AppText>
               <AppText look="detail" tint="quietOnFeature">
-                {shortDate(best.swamAt)}
+                {format(best.swamAt, 'd MMM yyyy')}
               </AppText>
             </Stack>
             <AppText look="largeFigure" tint="best">

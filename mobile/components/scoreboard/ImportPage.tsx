@@ -38,16 +38,14 @@ export function ImportPage({ race }: { race: PhotographedRace }): ReactElement {
 
   if (saved) {
     return (
-      <Page
-        label={label}
-        title={board.kind === 'results' ? 'Results saved' : 'Lanes set'}
-        footer={<ActionButton label="Done" onPress={back.onPress} />}
-      >
+      <Page label={label} title={board.kind === 'results' ? 'Results saved' : 'Lanes set'}>
         <RowCard>
           {saved.map((link) => (
             <SavedRow key={link.swimmer.id} {...link} />
           ))}
         </RowCard>
+        {/* Not in the footer, where a second tap on Confirm would land on it. */}
+        <ActionButton label="Done" onPress={back.onPress} />
       </Page>
     );
   }

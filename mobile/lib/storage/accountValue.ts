@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { unwrap, wrap } from './format';
 
-export interface AccountValue<T> {
+interface AccountValue<T> {
   read(): Promise<T | undefined>;
   write(value: T): Promise<void>;
 }
