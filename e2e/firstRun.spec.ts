@@ -53,3 +53,16 @@ test('deleting a swimmer asks first', async ({ page }) => {
   await press(page, 'Delete');
   await expect(page.getByText('No swimmers yet')).toBeVisible();
 });
+
+test('a server that never answers gets a spinner, then a retry after 15 seconds', async ({
+  page,
+}) => {
+  await page.goto(appUrl());
+  await page.route('**/auth/otp/request', () => undefined, { times: 1 });
+  await type(page, 'E-mail', newAddress());
+  await press(page, 'Send code');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await expect(page.getByText('took too long')).toBeVisible({ timeout: 30_000 });
+  await press(page, 'Retry');
+  await expect(page.getByRole('textbox', { name: 'Code' })).toBeVisible();
+});
