@@ -74,7 +74,7 @@ export function acknowledge(bench: Workbench, sent: Entry, result: ChangeResult)
   const { kind, heldBack } = entry;
   const lostEdit = kind === 'swim' ? (loser ?? entry.lostEdit) : undefined;
   adopt(bench, { kind, version, record: winner ?? entry.record } as PulledChange, lostEdit);
-  if (heldBack && heldBack.version > version) receive(bench, heldBack);
+  if (heldBack && heldBack.version >= version) receive(bench, heldBack);
 }
 
 /**

@@ -45,7 +45,7 @@ export const reassignSwim = (id: string, swimmerId: string): Resolution =>
     const moved = edited(shelves, { kind: 'swim', record } as Edit, now);
     // Keeping the swim is the user's answer to its deletion, so that is no conflict.
     const deletion = entry.heldBack?.record.deletedAt ? entry.heldBack : undefined;
-    return { put: [{ ...moved, version: deletion?.version ?? moved.version }] };
+    return { put: [{ ...moved, version: Math.max(deletion?.version ?? 0, moved.version) }] };
   });
 
 /** Gives up an unsent edit. Pulling from the start brings back the server's version, if it has one. */

@@ -43,3 +43,7 @@ export function selectSyncHoldUp(state: AccountState): string | undefined {
 
 export const selectSyncProblem = (state: AccountState): string | undefined =>
   selectSyncHoldUp(state) ?? state.sync.problem;
+
+/** An empty phone may yet turn out to belong to a full account. */
+export const selectFirstPullUnderWay = (state: AccountState): boolean =>
+  state.sync.lastSyncedAt === undefined && selectSyncProblem(state) === undefined;
