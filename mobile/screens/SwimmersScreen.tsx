@@ -6,6 +6,7 @@ import { ActionButton } from '@/components/core/ActionButton';
 import { EmptyState } from '@/components/core/EmptyState';
 import { Labelled } from '@/components/core/Labelled';
 import { Page } from '@/components/core/Page';
+import { Spinner } from '@/components/core/Spinner';
 import { Stack } from '@/components/core/Stack';
 import { InviteList } from '@/components/sharing/InviteList';
 import { LimitNotice } from '@/components/swimmers/LimitNotice';
@@ -16,11 +17,13 @@ import { useSwimmerLimit } from '@/hooks/useSwimmerLimit';
 import { useAccountState } from '@/store/hooks';
 import { isOwnedBy } from '@/store/selectors/records';
 import { selectSwimmers } from '@/store/selectors/swimmers';
+import { selectFirstPullUnderWay } from '@/store/selectors/sync';
 
 export function SwimmersScreen(): ReactElement {
   const navigation = useNavigation();
   const swimmers = useAccountState(selectSwimmers);
   const userId = useAccountState((state) => state.account.id);
+  const firstPull = useAccountState(selectFirstPullUnderWay);
   const { hasRoom, exceeded } = useSwimmerLimit();
   const [sheet, setSheet] = useState<{ swimmer?: Swimmer }>();
 
@@ -54,6 +57,9 @@ export function SwimmersScreen(): ReactElement {
     >
       <SyncTrouble />
       <InviteList />
+      {swimmers.length === 0 && firstPull && (
+        <Spinner label="Looking for swimmers on your account" />
+      )}
       {exceeded && <LimitNotice />}
       {swimmers.length === 0 ? (
         <EmptyState

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import { useResolution } from '@/hooks/useResolution';
 import { useAccountState } from '@/store/hooks';
@@ -6,16 +7,19 @@ import type { Entry } from '@/store/ledger/entry';
 import { dismissLostEdit, restoreLostEdit } from '@/store/ledger/resolutions';
 
 import { ActionButton } from '../core/ActionButton';
-import { AppText } from '../core/AppText';
 import { Labelled } from '../core/Labelled';
 import { Stack } from '../core/Stack';
 import { describeSwim } from './describe';
 import { FlagCard } from './FlagCard';
+import { RecordSummary } from './RecordSummary';
 
 export function LostEditCard({ entry }: { entry: Entry<'swim'> }): ReactElement {
   const { run, problem } = useResolution();
-  const kept = useAccountState((state) => describeSwim(state, entry.record));
-  const lost = useAccountState((state) => entry.lostEdit && describeSwim(state, entry.lostEdit));
+  const kept = useAccountState((state) => describeSwim(state, entry.record), shallowEqual);
+  const lost = useAccountState(
+    (state) => (entry.lostEdit ? describeSwim(state, entry.lostEdit) : []),
+    shallowEqual,
+  );
   const ref = { kind: entry.kind, id: entry.record.id };
   return (
     <FlagCard
@@ -24,10 +28,10 @@ export function LostEditCard({ entry }: { entry: Entry<'swim'> }): ReactElement 
       problem={problem}
     >
       <Labelled label="Kept">
-        <AppText look="figure">{kept}</AppText>
+        <RecordSummary lines={kept} />
       </Labelled>
       <Labelled label="Other version">
-        <AppText look="figure">{lost}</AppText>
+        <RecordSummary lines={lost} />
       </Labelled>
       <Stack across="centre">
         <ActionButton

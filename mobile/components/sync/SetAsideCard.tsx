@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import { useResolution } from '@/hooks/useResolution';
 import { useAccountDispatch, useAccountState } from '@/store/hooks';
@@ -7,12 +8,12 @@ import { discardEdit, reassignSwim, retryRejected } from '@/store/ledger/resolut
 import { selectSquad } from '@/store/selectors/swimmers';
 
 import { ActionButton } from '../core/ActionButton';
-import { AppText } from '../core/AppText';
 import { ConfirmDialog } from '../core/ConfirmDialog';
 import { Stack } from '../core/Stack';
 import { SwimmerDropdown } from '../swimmers/SwimmerDropdown';
 import { describeEntry } from './describe';
 import { FlagCard } from './FlagCard';
+import { RecordSummary } from './RecordSummary';
 
 interface Props {
   entry: Entry;
@@ -24,11 +25,11 @@ export function SetAsideCard({ entry, stranded }: Props): ReactElement {
   const dispatch = useAccountDispatch();
   const { run, problem } = useResolution();
   const squad = useAccountState(selectSquad);
-  const description = useAccountState((state) => describeEntry(state, entry));
+  const description = useAccountState((state) => describeEntry(state, entry), shallowEqual);
   const [chosenId, setChosenId] = useState<string>();
   const [discarding, setDiscarding] = useState(false);
   const ref = { kind: entry.kind, id: entry.record.id };
-  const chosen = squad.find(({ id }) => id === chosenId);
+  const chosen = squad.find(({ id }) => id === chosenId) ?? squad[0];
   const remedy = squad.length > 0 ? 'Choose who swam it.' : 'Add a swimmer to move it to.';
   return (
     <FlagCard
@@ -40,9 +41,9 @@ export function SetAsideCard({ entry, stranded }: Props): ReactElement {
       }
       problem={problem}
     >
-      <AppText look="figure">{description}</AppText>
+      <RecordSummary lines={description} />
       {stranded && squad.length > 0 && (
-        <SwimmerDropdown bare swimmers={squad} value={chosenId} onChange={setChosenId} />
+        <SwimmerDropdown bare swimmers={squad} value={chosen?.id} onChange={setChosenId} />
       )}
       <Stack across="centre">
         {stranded ? (
@@ -73,7 +74,7 @@ export function SetAsideCard({ entry, stranded }: Props): ReactElement {
       {discarding && (
         <ConfirmDialog
           title="Discard this change?"
-          body={`${description}\nIt never reached the server, so it cannot be brought back.`}
+          body={`${description.join(' · ')}\nIt never reached the server, so it cannot be brought back.`}
           confirmLabel="Discard for good"
           onConfirm={() => dispatch(discardEdit(ref))}
           onCancel={() => setDiscarding(false)}

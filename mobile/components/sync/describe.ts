@@ -17,39 +17,40 @@ const joined = (...parts: (string | false | undefined)[]): string =>
 const nameOf = (state: AccountState, swimmerId: string): string | undefined =>
   selectRecord(state, 'swimmer', swimmerId)?.name;
 
-/** Everything by which two versions of a swim can differ to the eye. */
-export function describeSwim(state: AccountState, version: Swim | Tombstone): string {
-  if (version.deletedAt || !('totalMs' in version)) return 'Deleted';
+/** A headline, then lines with all by which two versions of a swim can differ to the eye. */
+export function describeSwim(state: AccountState, version: Swim | Tombstone): string[] {
+  if (version.deletedAt || !('totalMs' in version)) return ['Deleted'];
   const splits = version.splits.slice(0, -1).map(({ cumulativeMs }) => formatTime(cumulativeMs));
-  return joined(
-    formatTime(version.totalMs),
-    version.disqualified && 'DQ',
-    version.unfinished && 'Did not finish',
-    nameOf(state, version.swimmerId),
-    eventName(version),
-    shortDate(version.swamAt),
-    version.context === 'meet' ? 'Meet' : 'Training',
-    splits.length > 0 && `Splits ${splits.join(', ')}`,
-  );
+  return [
+    joined(formatTime(version.totalMs), version.disqualified && 'DQ', version.unfinished && 'DNF'),
+    joined(nameOf(state, version.swimmerId), eventName(version)),
+    joined(shortDate(version.swamAt), version.context === 'meet' ? 'Meet' : 'Training'),
+    ...(splits.length > 0 ? [`Splits ${splits.join(', ')}`] : []),
+  ];
 }
 
-export function describeEntry(state: AccountState, { kind, record }: Entry): string {
-  const what = (...parts: (string | undefined)[]): string =>
-    joined(record.deletedAt && 'Deletion', ...parts);
+function describeRecord(state: AccountState, { kind, record }: Entry): string[] {
   switch (kind) {
     case 'swim':
-      return what(describeSwim(state, { ...record, deletedAt: undefined }));
+      return describeSwim(state, { ...record, deletedAt: undefined });
     case 'swimmer':
-      return what('Swimmer', record.name);
+      return ['Swimmer', record.name];
     case 'meet':
-      return what('Meet', record.name);
+      return ['Meet', record.name];
     case 'event':
-      return what('Event', nameOf(state, record.swimmerId), raceName(record));
+      return ['Event', joined(nameOf(state, record.swimmerId), raceName(record))];
     case 'goal':
-      return what('Goal', nameOf(state, record.swimmerId), eventName(record));
+      return ['Goal', joined(nameOf(state, record.swimmerId), eventName(record))];
     case 'plan':
-      return what('Training plan', nameOf(state, record.swimmerId), shortDate(record.weekStart));
+      return [
+        'Training plan',
+        joined(nameOf(state, record.swimmerId), shortDate(record.weekStart)),
+      ];
   }
+}
+
+export function describeEntry(state: AccountState, entry: Entry): string[] {
+  return [...(entry.record.deletedAt ? ['Deletion'] : []), ...describeRecord(state, entry)];
 }
 
 export function describeWaiting(state: AccountState): string {
