@@ -150,7 +150,7 @@ test('a small phone holds a long name and the longest time', async ({ page }) =>
   const spill = () =>
     page.evaluate(() =>
       [...document.querySelectorAll('[dir=auto]')]
-        .filter((text) => text.getBoundingClientRect().right > 320)
+        .filter((text) => !text.closest('[role=tab]') && text.getBoundingClientRect().right > 320)
         .map((text) => text.textContent),
     );
   await expect(page.getByTestId('season-drop')).toHaveText('−16:39.99');

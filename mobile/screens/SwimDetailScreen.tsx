@@ -16,6 +16,7 @@ import { SwimGone } from '@/components/progress/SwimGone';
 import { SwimSummary } from '@/components/progress/SwimSummary';
 import { ReadOutCards } from '@/components/review/ReadOutCards';
 import { SplitsTable } from '@/components/review/SplitsTable';
+import { ConflictCard } from '@/components/sync/ConflictCard';
 import { useBack } from '@/hooks/useBack';
 import { useCaptureLinks } from '@/hooks/useCaptureLinks';
 import { useSavedSwim } from '@/hooks/useSavedSwim';
@@ -58,6 +59,7 @@ export function SwimDetailScreen({ route }: RouteProps<'SwimDetail'>): ReactElem
   return (
     <Page label="Swim" leave={back} action={own ? remove : undefined} footer={footer}>
       <SwimSummary saved={saved} />
+      <ConflictCard swimId={swim.id} />
       {split && rival && (
         <AppText look="small" tint="quiet">
           {`Gaps are to the ${outcome === 'best' ? 'previous ' : ''}PB, `}

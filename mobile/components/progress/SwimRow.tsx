@@ -3,6 +3,8 @@ import { formatTime } from '@swim/domain/time/format';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { useAccountState } from '@/store/hooks';
+import { selectSwimFlagged } from '@/store/selectors/sync';
 import { measure, palette, radius } from '@/theme';
 
 import { AppText } from '../core/AppText';
@@ -20,6 +22,7 @@ interface Props {
 
 /** One swim in a list of an event's swims. */
 export function SwimRow({ swim, best, bestOnTheDay, onPress }: Props): ReactElement {
+  const flagged = useAccountState((state) => selectSwimFlagged(state, swim.id));
   const voidTag = voidTagOf(swim);
   return (
     <Pressable
@@ -37,6 +40,11 @@ export function SwimRow({ swim, best, bestOnTheDay, onPress }: Props): ReactElem
           {voidTag && <Tag>{voidTag}</Tag>}
         </View>
         <AppText look="detail">{circumstancesOf(swim)}</AppText>
+        {flagged && (
+          <AppText look="small" tint="slower">
+            Sync conflict · Needs your decision
+          </AppText>
+        )}
       </Stack>
       <Icon name="arrow-right" size={18} />
     </Pressable>

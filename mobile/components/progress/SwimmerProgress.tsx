@@ -34,7 +34,7 @@ export function SwimmerProgress({ swimmer, picker }: Props): ReactElement {
   const { shown, chooseEvent, chooseSeason } = useProgressChoice(logs);
   const [list, setList] = useState<ListName>('bests');
   const [firstName = ''] = swimmer.name.split(' ');
-  const whose = firstName.length > LONGEST_NAME_IN_TITLE ? 'The' : `${firstName}’s`;
+  const whose = firstName.length > LONGEST_NAME_IN_TITLE ? 'Swimming' : `${firstName}’s`;
 
   if (!shown) {
     return (
