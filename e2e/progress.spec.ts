@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { Swim } from '@swim/domain/records/swim';
+import { formatTime } from '@swim/domain/time/format';
 
 import { aSwim, aSwimmer, splitsEvery } from '../test/records';
 import { choose, openApp, press } from './support/phone';
@@ -131,6 +132,24 @@ test('500 swims make a legible chart and a history that draws only what shows', 
   await expect(page.getByTestId('swim-row').first()).toBeVisible();
   expect(await page.getByTestId('swim-row').count()).toBeLessThan(50);
   await inspect(page, 'progress-crowded');
+  await page.getByTestId('tab-swimmers').tap();
+  await expect(page.getByTestId('season-card')).toBeHidden();
+  await page.getByTestId('tab-progress').tap();
+  await expect(page.getByTestId('swim-row').first()).toBeInViewport();
+  expect(await page.getByTestId('swim-row').count()).toBeLessThan(50);
+
+  // Going to a swim and back keeps the place in the list.
+  const farDown = page
+    .getByTestId('swim-row')
+    .filter({ hasText: formatTime(swims[483].record.totalMs) });
+  await page.mouse.move(200, 700);
+  await page.mouse.wheel(0, 1500);
+  await farDown.tap();
+  await expect(page.getByTestId('swim-summary')).toBeVisible();
+  await inspect(page, 'swim-from-history');
+  await press(page, 'Back');
+  await expect(farDown).toBeInViewport();
+  expect(await page.getByTestId('swim-row').count()).toBeLessThan(50);
 });
 
 test('a small phone holds a long name and the longest time', async ({ page }) => {

@@ -1,7 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { bestOf, bestsWhenSwum, compareByDate } from '@swim/domain/bests';
 import type { Swim } from '@swim/domain/records/swim';
-import { type ReactElement, useMemo } from 'react';
+import { Activity, type ReactElement, useMemo } from 'react';
+import { Platform } from 'react-native';
 
 import { pageContent } from '../core/Page';
 import { SwimRow } from './SwimRow';
@@ -25,15 +27,19 @@ export function SwimList({ swims, ofEvent, header, onPress }: Props): ReactEleme
       .sort((a, b) => compareByDate(b, a))
       .map((swim) => ({ swim, best: swim === best, bestOnTheDay: onTheDay.has(swim.id) }));
   }, [swims, ofEvent]);
+  // In a browser a covered screen's rows measure zero, and the list would draw all of them.
+  const covered = !useIsFocused() && Platform.OS === 'web';
   return (
-    <FlashList
-      data={rows}
-      keyExtractor={({ swim }) => swim.id}
-      // A new swim comes in at the top, and must not move the page under the reader.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={pageContent}
-      ListHeaderComponent={header}
-      renderItem={({ item }) => <SwimRow {...item} onPress={onPress} />}
-    />
+    <Activity mode={covered ? 'hidden' : 'visible'}>
+      <FlashList
+        data={rows}
+        keyExtractor={({ swim }) => swim.id}
+        // A new swim comes in at the top, and must not move the page under the reader.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={pageContent}
+        ListHeaderComponent={header}
+        renderItem={({ item }) => <SwimRow {...item} onPress={onPress} />}
+      />
+    </Activity>
   );
 }
