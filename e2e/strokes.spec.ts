@@ -74,8 +74,8 @@ test('a 1650 Freestyle in yards, tapped every 50', async ({ page }) => {
   await finish(page, 'free', 'FR-1650-SCY', [
     '100 1:07.00 200 1:12.00',
     '1600 1:08.00 Last 50 32.00',
-    'Negative split −3.62 per 100 1:11.38 per 100 yd up to the 800, then 1:07.76',
-    'Pace per 100 m 1:16.02',
+    'Negative split −3.61 per 100 1:11.37 per 100 yd up to the 800, then 1:07.76',
+    'Pace per 100 yd 1:09.51 The same speed is 1:16.02 per 100 m',
   ]);
   await expect(page.getByTestId('swim-summary')).toContainText('19:07.00');
   await expect(page.getByTestId('swim-split')).toHaveCount(33);

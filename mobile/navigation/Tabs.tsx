@@ -14,6 +14,7 @@ import { SwimmersScreen } from '@/screens/SwimmersScreen';
 import { palette, typeface } from '@/theme';
 
 import { MeetsStack } from './MeetsStack';
+import { TabScene } from './TabScene';
 
 const { Navigator, Screen } = createBottomTabNavigator<TabRoutes>();
 
@@ -32,6 +33,7 @@ export function Tabs(): ReactElement {
   return (
     <>
       <Navigator
+        screenLayout={({ children }) => <TabScene>{children}</TabScene>}
         screenListeners={{ tabPress: () => buzz('select') }}
         screenOptions={({ route }) => ({
           headerShown: false,

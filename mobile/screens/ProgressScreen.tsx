@@ -2,11 +2,9 @@ import {
   type NavigationProp,
   type RouteProp,
   useNavigation,
-  useNavigationState,
   useRoute,
 } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/core/EmptyState';
 import { Page } from '@/components/core/Page';
@@ -19,7 +17,6 @@ import { selectFollowed } from '@/store/selectors/progress';
 export function ProgressScreen(): ReactElement {
   const route = useRoute<RouteProp<TabRoutes, 'Progress'>>();
   const navigation = useNavigation<NavigationProp<TabRoutes, 'Progress'>>();
-  const isOpenTab = useNavigationState(({ routes, index }) => routes[index]?.key === route.key);
   const swimmers = useAccountState(selectFollowed);
   // The route holds the choice, so the picker and a link from another screen can't disagree.
   const swimmer = swimmers.find(({ id }) => id === route.params?.swimmerId) ?? swimmers[0];
@@ -36,25 +33,17 @@ export function ProgressScreen(): ReactElement {
     );
   }
   return (
-    <View style={isOpenTab ? styles.open : styles.behind}>
-      <SwimmerProgress
-        key={swimmer.id}
-        swimmer={swimmer}
-        picker={
-          <SwimmerDropdown
-            bare
-            swimmers={swimmers}
-            value={swimmer.id}
-            onChange={(swimmerId) => navigation.setParams({ swimmerId })}
-          />
-        }
-      />
-    </View>
+    <SwimmerProgress
+      key={swimmer.id}
+      swimmer={swimmer}
+      picker={
+        <SwimmerDropdown
+          bare
+          swimmers={swimmers}
+          value={swimmer.id}
+          onChange={(swimmerId) => navigation.setParams({ swimmerId })}
+        />
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  open: { flex: 1 },
-  // A browser would otherwise lay it out and paint it behind the open tab, after every save.
-  behind: { display: 'none' },
-});

@@ -71,7 +71,7 @@ test('check 3: four taps give four increasing splits, and a double tap saves onc
   const save = screen.getByRole('button', { name: 'Save swim' });
   await act(async () => [fireEvent.press(save), fireEvent.press(save)]);
   await press('Go again');
-  await screen.findByText('Tap anywhere to start');
+  await screen.findByText('Tap anywhere on the signal');
   expect(await storedSwims()).toMatchObject([{ totalMs: 66_870, source: 'stopwatch' }]);
 });
 

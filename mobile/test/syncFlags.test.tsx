@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { deviceStorage } from '@/lib/storage/deviceStorage';
 import { deleteRecord, saveRecords } from '@/store/ledger/edits';
@@ -6,7 +6,8 @@ import { openStore } from '@/store/openStore';
 
 import { aSwim, aSwimmer } from '../../test/records';
 import { newAccount } from '../../test/server';
-import { openApp, openTab, press, relaunch } from './phone';
+import { moveApp } from './fakes/appState';
+import { choose, openApp, openTab, press, relaunch } from './phone';
 import { changed, syncPhone } from './syncPhone';
 
 /** The app and a second phone, both holding `records`. The app is then closed. */
@@ -82,4 +83,23 @@ test('a write to another account’s record is shown as refused, and the rest is
   await press('Discard');
   await press('Discard for good');
   expect(await screen.findByText('Nothing waiting')).toBeOnTheScreen();
+});
+
+test('a change from another phone during an edit is a conflict, not lost', async () => {
+  const mia = aSwimmer();
+  const swim = aSwim(mia);
+  const { other } = await syncedPair([mia, swim]);
+  await relaunch();
+  await openTab('progress');
+  fireEvent.press(await screen.findByTestId('best-FR-100-SCM'));
+  await press('Edit swim');
+  await other.save(changed(swim, { totalMs: 66_000 }));
+  await other.sync();
+  await act(async () => {
+    moveApp('active');
+    await new Promise((resolve) => setTimeout(resolve, 1_000));
+  });
+  await choose('Disqualified');
+  await press('Save swim');
+  expect(await screen.findByTestId('sync-flag')).toHaveTextContent(/1:06\.00/);
 });

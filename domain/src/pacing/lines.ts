@@ -15,7 +15,7 @@ function verdictsOn(race: string): Record<Phase, Record<'low' | 'typical' | 'hig
       high: `That is a bold opening for the ${race}.`,
     },
     turn: {
-      low: `Most hold a little more speed in the ${race}, so there is time to gain here.`,
+      low: `In the ${race} most come out better than that, so there is time to gain here.`,
       typical: `That is about usual in the ${race}.`,
       high: `That is pace well held for the ${race}.`,
     },

@@ -4,7 +4,7 @@ import { halvesTable } from './stretches';
 
 export const backstroke = singleStroke({
   distances: sprintDistances,
-  startCue: 'Starts in the water. Tap on the start signal.',
+  startCue: 'Starts in the water',
   touches: { turn: FEET, finish: ONE_HAND },
   readOut: (swim, best, paceUnit) =>
     readOutOf(swim, [halvesTable(swim, best)], [dropOffFact(swim), paceFact(swim, paceUnit)]),

@@ -24,9 +24,14 @@ export function readOutOf(
   };
 }
 
-export function paceFact(swim: Performance, unit: PaceUnit): ReadOutFact {
-  const unitsSwum = swim.distance * (POOLS[swim.course].metresPerUnit / METRES_IN[unit]);
-  return { label: `Pace per 100 ${unit}`, value: formatTime((swim.totalMs * 100) / unitsSwum) };
+/** Pace in the pool's own unit, with the chosen unit beside it when that is another. */
+export function paceFact(swim: Performance, chosen: PaceUnit): ReadOutFact {
+  const { unit } = POOLS[swim.course];
+  const paceMs = (swim.totalMs * 100) / swim.distance;
+  const pace = { label: `Pace per 100 ${unit}`, value: formatTime(paceMs) };
+  if (chosen === unit) return pace;
+  const chosenMs = (paceMs * METRES_IN[chosen]) / METRES_IN[unit];
+  return { ...pace, note: `The same speed is ${formatTime(chosenMs)} per 100 ${chosen}.` };
 }
 
 /** Where the time lost from `beforeMs` to `afterMs` stands in the event's usual range. */

@@ -1,6 +1,6 @@
 import { POOLS } from '../events';
 import type { Performance } from '../records/swim';
-import { formatGap, formatTime } from '../time/format';
+import { formatGap, formatTime, truncateToHundredths } from '../time/format';
 import { dropOffFact, paceFact, readOutOf } from './facts';
 import { DIVE_START, FEET, ONE_HAND, singleStroke, sprintDistances } from './singleStroke';
 import { halvesTable, stretchTable, timeBetween } from './stretches';
@@ -43,8 +43,8 @@ function splitFact(swim: Performance): ReadOutFact | undefined {
     const value = formatGap(secondMs - firstMs);
     return { label: splitName(firstMs, secondMs), value, note: dropOffFact(swim)?.note };
   }
-  const paceOut = Math.round((firstMs * 10) / wall) * 10;
-  const paceBack = Math.round((secondMs * 10) / (swim.distance - wall)) * 10;
+  const paceOut = truncateToHundredths((firstMs * 100) / wall);
+  const paceBack = truncateToHundredths((secondMs * 100) / (swim.distance - wall));
   return {
     label: splitName(paceOut, paceBack),
     value: `${formatGap(paceBack - paceOut)} per 100`,

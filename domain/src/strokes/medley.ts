@@ -36,7 +36,7 @@ function legFact(label: string, leg: LegTime | undefined): ReadOutFact | undefin
   return {
     label,
     value: STROKE_NAMES[leg.stroke].short,
-    note: `${formatTime(Math.abs(leg.overMs))} ${side} its usual share of the race, ${formatShare(leg.usualShare)}.`,
+    note: `${formatTime(Math.abs(leg.overMs))} s ${side} its usual ${formatShare(leg.usualShare)} of the race.`,
   };
 }
 
@@ -58,7 +58,7 @@ function readOut(swim: Performance, best: Performance | undefined, paceUnit: Pac
 export const medley: StrokeGuide = {
   distances: (course) =>
     [100, 200, 400].filter((distance) => !eventProblem({ stroke: 'IM', distance, course })),
-  startCue: 'Dives into butterfly, then back, breast and free. Tap on the start signal.',
+  startCue: 'Dives into butterfly, then back, breast and free',
   legs: medleyLegs,
   cue,
   readOut,

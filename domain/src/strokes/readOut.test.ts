@@ -66,8 +66,9 @@ it('converts the pace, and nothing else, to the chosen unit', () => {
     value: '1:00.00',
   });
   expect(read(yards, undefined, 'm').facts[0]).toEqual({
-    label: 'Pace per 100 m',
-    value: '1:05.61',
+    label: 'Pace per 100 yd',
+    value: '1:00.00',
+    note: 'The same speed is 1:05.61 per 100 m.',
   });
   expect(read(yards, undefined, 'm').tables).toEqual(read(yards, undefined, 'yd').tables);
 });

@@ -6,7 +6,7 @@ export const FEET = 'feet touch';
 export const ONE_HAND = 'a hand touches';
 export const BOTH_HANDS = 'both hands touch';
 
-export const DIVE_START = 'Dives from the block. Tap on the start signal.';
+export const DIVE_START = 'Dives from the block';
 
 /** Up to 200, with a 25 where the pool has a wall there. */
 export function sprintDistances(course: Course): number[] {

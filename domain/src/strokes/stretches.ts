@@ -22,7 +22,8 @@ export function formatShare(share: number): string {
   return `${(share * 100).toFixed(1)}%`;
 }
 
-function gapCell(gapMs: number | undefined): ReadOutCell {
+/** A gap to another swim, toned by its sign; a dash where there is none. */
+export function gapCell(gapMs: number | undefined): ReadOutCell {
   if (gapMs === undefined) return { text: '–' };
   if (gapMs === 0) return { text: formatGap(gapMs) };
   return { text: formatGap(gapMs), tone: gapMs < 0 ? 'faster' : 'slower' };

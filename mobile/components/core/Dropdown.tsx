@@ -42,7 +42,7 @@ export function Dropdown<Value extends string>(props: Props<Value>): ReactElemen
       props={{
         // TouchableOpacity does not pass `role` on.
         accessibilityRole: 'button',
-        'aria-label': `${label.label}: ${current?.label ?? 'none'}`,
+        'aria-label': `${label.label}: ${current?.label ?? 'Choose'}`,
         'aria-expanded': open,
       }}
       labelProps={{ numberOfLines: 1, maxFontSizeMultiplier: 1.4 }}

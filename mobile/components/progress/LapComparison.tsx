@@ -2,6 +2,7 @@ import { POOLS } from '@swim/domain/events';
 import { type ComparedLap, compareLaps } from '@swim/domain/progress/compare';
 import type { Swim } from '@swim/domain/records/swim';
 import { wallName } from '@swim/domain/strokes/guides';
+import { gapCell } from '@swim/domain/strokes/stretches';
 import { formatGap, formatTime } from '@swim/domain/time/format';
 import { type ReactElement, useState } from 'react';
 
@@ -22,11 +23,6 @@ const VIEWS = [
   { value: 'splits', label: 'From the start' },
 ] as const;
 
-function toneOf(gapMs: number): 'faster' | 'slower' | undefined {
-  if (gapMs === 0) return undefined;
-  return gapMs < 0 ? 'faster' : 'slower';
-}
-
 /** Two swims of an event side by side, and where the first gained and lost the most. */
 export function LapComparison({ swim, other }: Props): ReactElement {
   const [view, setView] = useState<(typeof VIEWS)[number]['value']>('laps');
@@ -46,11 +42,7 @@ export function LapComparison({ swim, other }: Props): ReactElement {
         : [lap.cumulativeMs, lap.cumulativeMs - lap.gapMs, lap.gapMs];
     return {
       label: wallName(swim, lap.distance),
-      cells: [
-        { text: formatTime(ownMs) },
-        { text: formatTime(otherMs) },
-        { text: formatGap(gapMs), tone: toneOf(gapMs) },
-      ],
+      cells: [{ text: formatTime(ownMs) }, { text: formatTime(otherMs) }, gapCell(gapMs)],
     };
   };
   const byGap = [...laps].sort((a, b) => a.lapGapMs - b.lapGapMs);
@@ -70,7 +62,7 @@ export function LapComparison({ swim, other }: Props): ReactElement {
                   {`${lap.from}–${lap.distance} ${POOLS[swim.course].unit}`}
                 </AppText>
               </Stack>
-              <AppText look="largeFigure" tint={toneOf(lap.lapGapMs)}>
+              <AppText look="largeFigure" tint={gapCell(lap.lapGapMs).tone}>
                 {formatGap(lap.lapGapMs)}
               </AppText>
             </Stack>

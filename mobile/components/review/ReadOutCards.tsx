@@ -1,5 +1,6 @@
 import type { Performance } from '@swim/domain/records/swim';
 import { STROKE_GUIDES } from '@swim/domain/strokes/guides';
+import type { ReadOutTable } from '@swim/domain/strokes/types';
 import type { ReactElement } from 'react';
 
 import { useAccountState } from '@/store/hooks';
@@ -15,15 +16,17 @@ interface Props {
   best: Performance | undefined;
 }
 
-/** What the swim's stroke makes of its splits. */
+const draw = (table: ReadOutTable): ReactElement => (
+  <FigureTable key={table.headings.join()} {...table} />
+);
+
+/** What the swim's stroke makes of its splits: its main table, its findings, then the long tables. */
 export function ReadOutCards({ swim, best }: Props): ReactElement {
   const units = useAccountState((state) => state.preferences.units);
   const { tables, facts } = STROKE_GUIDES[swim.stroke].readOut(swim, best, units);
   return (
     <>
-      {tables.map((table) => (
-        <FigureTable key={table.headings.join()} {...table} />
-      ))}
+      {tables.slice(0, 1).map(draw)}
       {facts.length > 0 && (
         <Card>
           {facts.map(({ label, value, note }) => (
@@ -43,6 +46,7 @@ export function ReadOutCards({ swim, best }: Props): ReactElement {
           ))}
         </Card>
       )}
+      {tables.slice(1).map(draw)}
     </>
   );
 }

@@ -2,7 +2,8 @@ import { gapAt, type Lap, lapsOf } from '@swim/domain/laps';
 import type { Performance } from '@swim/domain/records/swim';
 import { splitsOrFinish } from '@swim/domain/review/draft';
 import { wallName } from '@swim/domain/strokes/guides';
-import { formatGap, formatTime } from '@swim/domain/time/format';
+import { gapCell } from '@swim/domain/strokes/stretches';
+import { formatTime } from '@swim/domain/time/format';
 import type { ReactElement } from 'react';
 
 import { type FigureRow, FigureTable } from '../core/FigureTable';
@@ -13,11 +14,6 @@ interface Props {
   /** For each cumulative time. */
   testID?: string;
   extras?: (lap: Lap, index: number) => Pick<FigureRow, 'problem' | 'note' | 'onEdit'>;
-}
-
-function gapCell(gap: number | undefined): FigureRow['cells'][number] {
-  if (gap === undefined) return { text: '–' };
-  return { text: formatGap(gap), tone: gap === 0 ? undefined : gap < 0 ? 'faster' : 'slower' };
 }
 
 export function SplitsTable({ swim, best, testID, extras }: Props): ReactElement {

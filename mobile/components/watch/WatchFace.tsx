@@ -43,7 +43,7 @@ export function WatchFace({ race, overtime, onOvertime }: Props): ReactElement {
   const [prompt, hint] = overtime
     ? ['This watch has run for an hour', 'No swim is that long']
     : !anchor
-      ? ['Tap anywhere to start', guide.startCue]
+      ? ['Tap anywhere on the signal', guide.startCue]
       : [
           `Tap anywhere as ${cue.touch}`,
           nextWall < setup.distance ? 'Hold to finish' : 'This tap is the finish',

@@ -35,6 +35,8 @@ export const selectFollowings = receivedShares('active');
 export function selectSyncHoldUp(state: AccountState): string | undefined {
   if (state.sync.signInNeeded) return 'Sign in again to sync.';
   if (selectWatchRunning(state)) return 'Sync waits until the watch stops.';
+  // A pull would move the edit's base, and another phone's change would be replaced unflagged.
+  if (state.capture.draft?.updatedAt) return 'Sync waits until the swim is saved.';
   if (selectSwimsReady(state)) return undefined;
   return state.ledger.swims === 'failed'
     ? 'The swims on this phone could not be read. Close the app and open it again.'
