@@ -135,7 +135,8 @@ test('a reload and a changed clock cost nothing', async ({ page }) => {
   await tapLaps(page, 31_000);
   await page.reload();
   await page.clock.runFor(1_000);
-  await tapLaps(page, 33_000);
+  // Across a restart the time is good to the wall clock's millisecond, so aim mid-hundredth.
+  await tapLaps(page, 33_005);
   await reachReview(page);
   await expect(splits(page)).toHaveText(['31.00', '1:05.00']);
 });

@@ -9,6 +9,8 @@ import * as notifications from './fakes/notifications';
 configure({ asyncUtilTimeout: 20_000 });
 
 beforeEach(async () => {
+  // Sync and reminders change the store by themselves, outside any act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   await AsyncStorage.clear();
   for (const fake of [appState, keychain, network, notifications]) fake.reset();
 });
