@@ -62,8 +62,9 @@ try {
     name: 'ROSSI M',
     timeMs,
   }));
-  const file = new Blob([new Uint8Array(await drawBoard(rows))]);
-  const { url } = (await api.postForm('/media', { file })).data;
+  const form = new FormData();
+  form.set('file', new Blob([new Uint8Array(await drawBoard(rows))]), 'board.jpg');
+  const { url } = (await api.post('/media', form)).data;
   assert.equal((await api.post('/ocr', { url })).data.rows[0].timeMs, 34_900);
   console.log('The installed command serves the app, signs in and reads a scoreboard.');
 } finally {
