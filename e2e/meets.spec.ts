@@ -119,7 +119,7 @@ test('a meet day shows results and the next call, and can be moved and moved bac
   await choose(page, 'Sun 17');
   await expect(rows).toContainText(['Call14:05']);
 
-  await press(page, 'Edit meet');
+  await press(page, /Edit meet/);
   await press(page, 'Delete meet');
   await press(page, 'Delete');
   await expect(page.getByRole('heading', { name: 'Your meets' })).toBeVisible();
@@ -186,7 +186,7 @@ test('the smallest phone holds long names, another zone and a refused permission
   await look('event-form', page.getByText('The calling time is after the start.'));
   await press(page, 'Close');
   await press(page, 'Discard');
-  await press(page, 'Edit meet');
+  await press(page, /Edit meet/);
   await page.getByTestId('time-zone').tap();
   await type(page, 'Find a time zone', 'pacific t');
   await look('zones', page.getByText('Los Angeles time'));

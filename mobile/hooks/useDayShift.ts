@@ -9,6 +9,7 @@ import { selectProgrammeOf } from '@/store/selectors/meets';
 import { useAttempt } from './useAttempt';
 
 interface Shift {
+  day: string;
   minutes: number;
   moved: MeetEvent[];
 }
@@ -33,7 +34,7 @@ export function useDayShift(meetId: string): DayShift {
     if (wanted) {
       const moved = shifted(unswumOn(programme, wanted.day), wanted.minutes);
       await save(moved);
-      setShifts((earlier) => [...earlier, { minutes: wanted.minutes, moved }]);
+      setShifts((earlier) => [...earlier, { ...wanted, moved }]);
     } else if (last) {
       await save(shifted(stillShifted(programme, last.moved), -last.minutes));
       setShifts((earlier) => earlier.slice(0, -1));

@@ -56,7 +56,7 @@ export function MeetListScreen(): ReactElement {
         <EmptyState
           icon="calendar"
           title="No meets yet"
-          body="Add a meet and its events to be reminded of the calling room, with or without a signal."
+          body="Add a meet to be reminded of each call, with or without a signal."
           action={add}
         />
       )}

@@ -13,6 +13,7 @@ interface Props {
   problem?: string;
   /** Offers the other half of the day in one tap, since a keypad of digits has no "pm". */
   switchable?: boolean;
+  selectTextOnFocus?: boolean;
   onChange: (text: string) => void;
 }
 
@@ -23,7 +24,6 @@ export function ClockField({ reading, switchable, onChange, ...field }: Props): 
     <TextField
       figures
       grow={1}
-      selectTextOnFocus
       autoCorrect={false}
       autoCapitalize="none"
       keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'decimal-pad'}

@@ -17,9 +17,6 @@ interface Props {
   onPress: () => void;
 }
 
-/** Keeps a detail in one piece when the line wraps. */
-const unbroken = (text: string): string => text.replace(/ /g, '\u00a0');
-
 export function EntryRow({ call, now, onPress }: Props): ReactElement {
   const { entry, meet, result } = call;
   const swims = useAccountState((state) => selectSwimsOf(state, entry.swimmerId));
@@ -32,13 +29,13 @@ export function EntryRow({ call, now, onPress }: Props): ReactElement {
     called: 'Called',
     over: 'No result',
   }[stage];
-  const plan = [`Starts ${clock(entry.startAt)}`, status, heatAndLane(entry)].map(unbroken);
+  const plan = `Starts ${clock(entry.startAt)} · ${status}\n${heatAndLane(entry)}`.trim();
   return (
     <RowCard>
       <InfoRow
         testID="meet-event"
         title={callTitle(call)}
-        details={outcome ? [outcome.text] : plan}
+        details={[outcome?.text ?? plan]}
         leading={<Stamp label="Call" figure={clock(entry.callingRoomAt)} urgent={stage === 'go'} />}
         trailing={outcome?.wasBest ? <Tag best>PB</Tag> : undefined}
         onPress={onPress}

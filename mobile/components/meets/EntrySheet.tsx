@@ -124,6 +124,7 @@ export function EntrySheet({ meet, call, day, now, onSaved, onClose }: Props): R
           onChange={(start) => change({ start })}
         />
         <ClockField
+          selectTextOnFocus={typed.calling === undefined}
           label="Calling time"
           value={reading.callingText}
           reading={reading.calling}

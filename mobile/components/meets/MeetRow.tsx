@@ -17,11 +17,12 @@ export function MeetRow({ meet, onPress }: { meet: Meet; onPress: () => void }):
   const events = useAccountState((state) => selectProgrammeOf(state, meet.id).length);
   const own = useAccountState((state) => isOwnedBy(meet, state.account.id));
   const year = isThisYear(parseISO(meet.endDate)) ? '' : dayName(meet.endDate, ' yyyy');
+  const summary = `${meetDates(meet)}${year} · ${countOf(events, 'event')}${own ? '' : ' · Shared'}`;
   return (
     <RowCard>
       <InfoRow
         title={meet.name}
-        details={[meetDates(meet) + year, meet.venue, countOf(events, 'event'), !own && 'Shared']}
+        details={[meet.venue ? `${summary}\n${meet.venue}` : summary]}
         leading={
           <Stamp label={dayName(meet.startDate, 'MMM')} figure={dayName(meet.startDate, 'd')} />
         }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { dayOf, stageOf } from '@swim/domain/meets/programme';
 import { unswumOn } from '@swim/domain/meets/shift';
 import { isMeetDay, meetDates } from '@swim/domain/meets/entryForm';
@@ -13,10 +12,10 @@ import { selectProgrammeOf } from '@/store/selectors/meets';
 import { isOwnedBy, selectSwimsReady } from '@/store/selectors/records';
 import { selectSquad } from '@/store/selectors/swimmers';
 
-import { ActionButton } from '../core/ActionButton';
-import { EmptyState } from '../core/EmptyState';
+import { InfoRow } from '../core/InfoRow';
 import { Labelled } from '../core/Labelled';
 import { Page } from '../core/Page';
+import { RowCard } from '../core/RowCard';
 import { Stack } from '../core/Stack';
 import { DayField } from './DayField';
 import { EntryActions } from './EntryActions';
@@ -24,6 +23,7 @@ import { EntryRow } from './EntryRow';
 import { EntrySheet } from './EntrySheet';
 import { LiveCard } from './LiveCard';
 import { MeetSheet } from './MeetSheet';
+import { NoEntries } from './NoEntries';
 import { OpenPageNote } from './OpenPageNote';
 import { ReminderNotices } from './ReminderNotices';
 import { ShiftControl } from './ShiftControl';
@@ -32,7 +32,6 @@ type Sheet = { show: 'meet' | 'newEntry' } | { show: 'entry' | 'editEntry'; entr
 
 /** One meet, a day at a time. */
 export function MeetSchedule({ meet }: { meet: Meet }): ReactElement {
-  const navigation = useNavigation();
   const back = useBack();
   const now = useMinute();
   const programme = useAccountState((state) => selectProgrammeOf(state, meet.id));
@@ -64,15 +63,10 @@ export function MeetSchedule({ meet }: { meet: Meet }): ReactElement {
 
   return (
     <Page
-      label={[meetDates(meet), meet.course, meet.venue].filter(Boolean).join(' · ')}
+      label={`${meetDates(meet)} · ${meet.course}`}
       title={meet.name}
       leave={back}
-      action={
-        own
-          ? { icon: 'edit-2', label: 'Edit meet', onPress: () => setSheet({ show: 'meet' }) }
-          : undefined
-      }
-      footer={own && hasSquad && calls.length > 0 && <ActionButton {...addEvent} />}
+      action={own && hasSquad && calls.length > 0 ? addEvent : undefined}
     >
       <ReminderNotices now={now} />
       <LiveCard programme={programme} now={now} />
@@ -80,12 +74,7 @@ export function MeetSchedule({ meet }: { meet: Meet }): ReactElement {
         <DayField label="Schedule for" days={days} value={day} onChange={setChosenDay} />
       )}
       {own && current && swimsReady && (
-        <ShiftControl
-          key={day}
-          meetId={meet.id}
-          day={day}
-          movable={unswumOn(calls, day).length > 0}
-        />
+        <ShiftControl meetId={meet.id} day={day} movable={unswumOn(calls, day).length > 0} />
       )}
       {calls.length > 0 ? (
         <Labelled
@@ -103,30 +92,16 @@ export function MeetSchedule({ meet }: { meet: Meet }): ReactElement {
             ))}
           </Stack>
         </Labelled>
-      ) : !own ? (
-        <EmptyState
-          icon="list"
-          title="No events yet"
-          body="They appear here once the owner enters them."
-        />
-      ) : hasSquad ? (
-        <EmptyState
-          icon="list"
-          title="No events yet"
-          body={`Copy each race from the heat sheet, and get a reminder ${meet.reminderLeadMin} min before its call.`}
-          action={addEvent}
-        />
       ) : (
-        <EmptyState
-          icon="users"
-          title="Nobody to enter yet"
-          body="Each event belongs to one of your swimmers."
-          action={{
-            label: 'Go to Swimmers',
-            onPress: () => navigation.navigate('Tabs', { screen: 'Swimmers' }),
-          }}
-        />
+        own && <NoEntries leadMin={meet.reminderLeadMin} add={hasSquad ? addEvent : undefined} />
       )}
+      <RowCard>
+        <InfoRow
+          title={own ? 'Edit meet' : 'Shared with you'}
+          details={[meet.venue, `Reminders ${meet.reminderLeadMin} min before the call`]}
+          onPress={own ? () => setSheet({ show: 'meet' }) : undefined}
+        />
+      </RowCard>
       {calls.length > 0 && current && <OpenPageNote />}
       {sheet?.show === 'meet' && (
         <MeetSheet meet={meet} day={day} onSaved={close} onClose={close} />

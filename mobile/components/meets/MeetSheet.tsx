@@ -93,7 +93,7 @@ export function MeetSheet({ meet, day, onSaved, onClose }: Props): ReactElement 
       />
       <TextField
         label="Reminder lead"
-        aside="Minutes before call"
+        aside="Minutes"
         figures
         inputMode="numeric"
         value={typed.lead}

@@ -1,3 +1,4 @@
+import { dayName } from '@swim/domain/meets/wallClock';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
@@ -19,13 +20,17 @@ interface Props {
 
 const STEPS_MIN = [-5, 5, 15];
 
+const signed = (minutes: number): string => `${minutes < 0 ? '−' : '+'}${Math.abs(minutes)} min`;
+
 const inWords = (minutes: number): string =>
   `${Math.abs(minutes)} min ${minutes < 0 ? 'earlier' : 'later'}`;
 
 export function ShiftControl({ meetId, day, movable }: Props): ReactElement | null {
   const { shifts, move, undo, problem } = useDayShift(meetId);
   const last = shifts.at(-1);
-  const total = shifts.reduce((sum, { minutes }) => sum + minutes, 0);
+  const total = shifts
+    .filter((shift) => shift.day === last?.day)
+    .reduce((sum, { minutes }) => sum + minutes, 0);
   if (!movable && !last) return null;
   return (
     <Labelled label="Running early or late?" problem={problem}>
@@ -34,14 +39,14 @@ export function ShiftControl({ meetId, day, movable }: Props): ReactElement | nu
           <Pressable
             key={minutes}
             role="button"
-            aria-label={`${minutes < 0 ? '−' : '+'}${Math.abs(minutes)} min`}
+            aria-label={signed(minutes)}
             accessibilityHint={`Moves the day’s unswum events ${inWords(minutes)}`}
             disabled={!movable}
             onPress={() => move(day, minutes)}
             style={({ pressed }) => [styles.step, (pressed || !movable) && styles.pressed]}
           >
             <AppText look="figure" align="center" maxFontSizeMultiplier={1.3}>
-              {`${minutes < 0 ? '−' : '+'}${Math.abs(minutes)} min`}
+              {signed(minutes)}
             </AppText>
           </Pressable>
         ))}
@@ -51,7 +56,7 @@ export function ShiftControl({ meetId, day, movable }: Props): ReactElement | nu
           <AppText role="status" look="small" tint="quiet">
             {total === 0
               ? 'The events are back at their first times.'
-              : `${countOf(last.moved.length, 'event')} moved ${inWords(total)}.`}
+              : `${countOf(last.moved.length, 'event')} ${last.day === day ? '' : `on ${dayName(last.day)} `}moved ${inWords(total)}.`}
           </AppText>
           <ActionButton
             compact

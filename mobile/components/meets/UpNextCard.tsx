@@ -45,7 +45,7 @@ export function UpNextCard(): ReactElement | null {
           {stage === 'go' && <AppText look="small">{`Go now · ${calling}`}</AppText>}
           {stage === 'waiting' && silent && (
             <AppText look="small" tint="slower">
-              {`${calling}. Reminders need a look: see Meets.`}
+              {`${calling}. Its reminder may not come: see Meets.`}
             </AppText>
           )}
         </Stack>
