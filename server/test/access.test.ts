@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { newAddress } from './client';
+import { newAddress } from '../../test/server';
 import { blankPhoto, upload } from './photo';
 import { edit, swim, swimmer } from './records';
 import { serverForTests } from './testServer';

@@ -5,7 +5,8 @@ import { join } from 'node:path';
 import { afterAll, describe, expect, it } from 'vitest';
 
 import { readSettings } from '../src/settings';
-import { PACKAGE_ROOT, serverForTests } from './testServer';
+import { PACKAGE_ROOT } from './serverProcess';
+import { serverForTests } from './testServer';
 
 const BUNDLE = `_expo/index-${'0a'.repeat(16)}.js`;
 let webDir;

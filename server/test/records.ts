@@ -1,73 +1,63 @@
+/** The records of `test/records.ts` as changes to push, and the edits and deletes of them. */
 import { randomUUID } from 'node:crypto';
 
-const base = () => ({ id: randomUUID(), updatedAt: new Date().toISOString() });
+import type { Tombstone } from '@swim/domain/api/sync';
+import type { Kind, Kinded, RecordOf } from '@swim/domain/records/kinds';
 
-export const swimmer = (fields = {}) => ({
-  kind: 'swimmer',
-  baseVersion: 0,
-  record: { ...base(), name: 'Mia', birthYear: 2013, category: 'female', ...fields },
+import { aMeet, anEvent, aSwim, aSwimmer, splitsEvery } from '../../test/records';
+
+export type Change<K extends Kind = Kind> = Kinded<K> & { baseVersion: number };
+type Fields<K extends Kind> = Partial<RecordOf[K]>;
+
+const asNew = <T>(kinded: T): T & { baseVersion: number } => ({ ...kinded, baseVersion: 0 });
+
+export const minutesAgo = (minutes: number): string =>
+  new Date(Date.now() - minutes * 60_000).toISOString();
+
+const childOf = (of: Kinded<'swimmer'>): Record<'id' | 'updatedAt' | 'swimmerId', string> => ({
+  id: randomUUID(),
+  updatedAt: minutesAgo(0),
+  swimmerId: of.record.id,
 });
 
-export const swim = (of, fields = {}) => ({
-  kind: 'swim',
-  baseVersion: 0,
-  record: {
-    ...base(),
-    swimmerId: of.record.id,
-    stroke: 'FR',
-    distance: 100,
-    course: 'SCM',
-    totalMs: 65_320,
-    source: 'stopwatch',
-    context: 'training',
-    swamAt: '2027-01-02T10:00:00.000Z',
-    splits:
-      'totalMs' in fields
-        ? []
-        : [15_010, 31_500, 48_400, 65_320].map((cumulativeMs, lap) => ({
-            distance: 25 * (lap + 1),
-            cumulativeMs,
-          })),
-    ...fields,
-  },
-});
+export const swimmer = (fields: Fields<'swimmer'> = {}): Change<'swimmer'> =>
+  asNew(aSwimmer({ category: 'female', ...fields }));
 
-export const meet = (fields = {}) => ({
-  kind: 'meet',
-  baseVersion: 0,
-  record: {
-    ...base(),
-    name: 'County Open',
-    startDate: '2027-01-16',
-    endDate: '2027-01-17',
-    reminderLeadMin: 15,
-    course: 'SCM',
-    timeZone: 'Europe/London',
-    ...fields,
-  },
-});
+export const swim = (of: Kinded<'swimmer'>, fields: Fields<'swim'> = {}): Change<'swim'> =>
+  asNew(
+    aSwim(of, {
+      totalMs: 65_320,
+      source: 'stopwatch',
+      context: 'training',
+      swamAt: '2027-01-02T10:00:00.000Z',
+      splits: 'totalMs' in fields ? [] : splitsEvery(25, 15_010, 31_500, 48_400, 65_320),
+      ...fields,
+    }),
+  );
 
-export const event = (inMeet, of, fields = {}) => ({
-  kind: 'event',
-  baseVersion: 0,
-  record: {
-    ...base(),
-    meetId: inMeet.record.id,
-    swimmerId: of.record.id,
-    stroke: 'FR',
-    distance: 100,
-    startAt: '2027-01-16T10:20:00.000Z',
-    callingRoomAt: '2027-01-16T10:00:00.000Z',
-    ...fields,
-  },
-});
+export const meet = (fields: Fields<'meet'> = {}): Change<'meet'> =>
+  asNew(
+    aMeet({
+      name: 'County Open',
+      startDate: '2027-01-16',
+      endDate: '2027-01-17',
+      timeZone: 'Europe/London',
+      ...fields,
+    }),
+  );
 
-export const goal = (of, fields = {}) => ({
+export const event = (
+  inMeet: Kinded<'meet'>,
+  of: Kinded<'swimmer'>,
+  fields: Fields<'event'> = {},
+): Change<'event'> =>
+  asNew(anEvent(inMeet, of, { callingRoomAt: '2027-01-16T10:00:00.000Z', ...fields }));
+
+export const goal = (of: Kinded<'swimmer'>, fields: Fields<'goal'> = {}): Change<'goal'> => ({
   kind: 'goal',
   baseVersion: 0,
   record: {
-    ...base(),
-    swimmerId: of.record.id,
+    ...childOf(of),
     stroke: 'FR',
     distance: 100,
     course: 'SCM',
@@ -77,30 +67,32 @@ export const goal = (of, fields = {}) => ({
   },
 });
 
-export const plan = (of) => ({
+export const plan = (of: Kinded<'swimmer'>): Change<'plan'> => ({
   kind: 'plan',
   baseVersion: 0,
   record: {
-    ...base(),
-    swimmerId: of.record.id,
+    ...childOf(of),
     weekStart: '2027-01-04',
     sessions: [{ day: 0, focus: 'Turns', sets: ['8 x 50'], done: false }],
   },
 });
 
-export const minutesAgo = (minutes) => new Date(Date.now() - minutes * 60_000).toISOString();
-
 /** The same record, edited on `baseVersion`. */
-export const edit = (change, baseVersion, fields = {}) => ({
+export const edit = <C extends Change>(change: C, baseVersion: number, fields = {}): C => ({
   ...change,
   baseVersion,
   record: { ...change.record, updatedAt: minutesAgo(0), ...fields },
 });
 
-export const remove = ({ kind, record }, baseVersion, at = minutesAgo(0)) => ({
+export const remove = (
+  { kind, record }: Change,
+  baseVersion: number,
+  at = minutesAgo(0),
+): { kind: Kind; baseVersion: number; record: Tombstone } => ({
   kind,
   baseVersion,
   record: { id: record.id, updatedAt: at, deletedAt: at },
 });
 
-export const idsOf = (...changes) => changes.map(({ record }) => record.id).sort();
+export const idsOf = (...changes: Change[]): string[] =>
+  changes.map(({ record }) => record.id).sort();

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
+import { newAddress } from '../../test/server';
 import { keepHouse } from '../src/db/housekeeping';
 import { allowances, sessions, signInCodes } from '../src/db/schema';
-import { newAddress } from './client';
 import { serverForTests } from './testServer';
 
 const server = serverForTests(async () => ({ PROXY_HOPS: '1', SIGN_INS_PER_IP_PER_HOUR: '60' }));

@@ -7,19 +7,25 @@ import pg from 'pg';
 
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
-async function administer(statement) {
+export interface Storage {
+  /** The settings that name it. */
+  env: Record<string, string>;
+  remove(): Promise<void>;
+}
+
+async function administer(statement: string): Promise<void> {
   const client = new pg.Client(POSTGRES_URL);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }
 
-export async function freshFolder() {
+export async function freshFolder(): Promise<Storage> {
   const folder = await mkdtemp(join(tmpdir(), 'swim-test-'));
   return { env: { DATA_DIR: folder }, remove: () => rm(folder, { recursive: true, force: true }) };
 }
 
-/** An empty database, as the settings that name it: PostgreSQL if TEST_DATABASE_URL is set. */
-export async function freshStorage() {
+/** An empty database: PostgreSQL if TEST_DATABASE_URL is set. */
+export async function freshStorage(): Promise<Storage> {
   if (!POSTGRES_URL) return freshFolder();
   const name = `swim_test_${randomUUID().replaceAll('-', '')}`;
   await administer(`create database ${name}`);

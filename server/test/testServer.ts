@@ -1,13 +1,11 @@
-import { fileURLToPath } from 'node:url';
-
 import { afterAll, afterEach, beforeAll } from 'vitest';
 
+import { printedCode } from '../../test/server';
 import { startServer } from '../src/server';
 import { readSettings } from '../src/settings';
-import { Client, printedCode, signIn } from './client';
+import { Client, signIn } from './client';
+import { PACKAGE_ROOT } from './serverProcess';
 import { freshStorage } from './storage';
-
-export const PACKAGE_ROOT = fileURLToPath(new URL('../..', import.meta.url));
 
 /** The real server in this process, on a free port, with a clock that a test can put forward. */
 export class TestServer {
