@@ -16,7 +16,12 @@ export interface Answer<Data> {
 export interface Backend {
   /** The true time, which only the simulation moves. */
   clock: { now: number };
-  call<Data>(token: string, method: 'GET' | 'POST' | 'PUT' | 'DELETE', url: string, body?: object): Promise<Answer<Data>>;
+  call<Data>(
+    token: string,
+    method: 'GET' | 'POST' | 'PUT' | 'DELETE',
+    url: string,
+    body?: object,
+  ): Promise<Answer<Data>>;
   signIn(email: string): Promise<SignedIn>;
   close(): Promise<void>;
 }

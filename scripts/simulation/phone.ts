@@ -103,7 +103,10 @@ export class App {
       const before = locks.get(name) ?? Promise.resolve();
       const result = before.then(() => (this.dead ? NEVER : job()));
       const released = Promise.race([result.catch(() => undefined), this.death]);
-      locks.set(name, before.then(() => released));
+      locks.set(
+        name,
+        before.then(() => released),
+      );
       return result;
     };
   }

@@ -28,8 +28,9 @@ const byId = (records: Kinded[]): object =>
 async function serverRecords(backend: Backend, token: string): Promise<Kinded[]> {
   const sentAt = new Date(backend.clock.now).toISOString();
   const records: Kinded[] = [];
-  for (let page: Partial<SyncReply> = { more: true }; page.more; ) {
-    page = (await backend.call<SyncReply>(token, 'POST', '/sync', { cursor: page.cursor, sentAt })).data;
+  for (let page: Partial<SyncReply> = { more: true }; page.more;) {
+    page = (await backend.call<SyncReply>(token, 'POST', '/sync', { cursor: page.cursor, sentAt }))
+      .data;
     records.push(...(page.changes as Kinded[]).filter(({ record }) => !record.deletedAt));
   }
   return records;
@@ -64,7 +65,12 @@ export async function simulate(backend: Backend, seed: number, tally: Tally): Pr
   const owner = await backend.signIn(`owner${seed}@example.org`);
   await backend.call(owner.token, 'PUT', '/account/plan', { plan: 'yearly' });
   const clockError = (): number => dice.pick(CLOCK_ERRORS_MS) ?? 0;
-  const phone = (name: string, signedIn: SignedIn): Phone => ({ name, signedIn, disk: new Map(), clockErrorMs: clockError() });
+  const phone = (name: string, signedIn: SignedIn): Phone => ({
+    name,
+    signedIn,
+    disk: new Map(),
+    clockErrorMs: clockError(),
+  });
   const browser = { ...phone('browser', owner), locks: new Map() };
   const viewer = phone('viewer', await backend.signIn(`viewer${seed}@example.org`));
   for (const each of [browser, browser, phone('second', owner), phone('third', owner), viewer]) {

@@ -2,7 +2,12 @@ import type { Kind, RecordOf } from '@swim/domain/records/kinds';
 
 import { deleteRecord, type Edit, saveRecords } from '@/store/ledger/edits';
 import { flagOf } from '@/store/ledger/queue';
-import { discardEdit, dismissLostEdit, reassignSwim, restoreLostEdit } from '@/store/ledger/resolutions';
+import {
+  discardEdit,
+  dismissLostEdit,
+  reassignSwim,
+  restoreLostEdit,
+} from '@/store/ledger/resolutions';
 import { allEntries } from '@/store/ledger/shelves';
 import { selectRecord } from '@/store/selectors/records';
 import { selectQueue } from '@/store/selectors/sync';
@@ -33,7 +38,18 @@ export class User {
       [5, () => this.enterEvent(app)],
       [2, () => this.rename(app, 'swimmer')],
       [1, () => this.rename(app, 'meet')],
-      [3, () => this.remove(app, this.dice.weighted([[3, 'swim'], [1, 'event'], [1, 'meet']]))],
+      [
+        3,
+        () =>
+          this.remove(
+            app,
+            this.dice.weighted([
+              [3, 'swim'],
+              [1, 'event'],
+              [1, 'meet'],
+            ]),
+          ),
+      ],
       [1, () => this.remove(app, 'swimmer')],
       [4, () => this.settleFlag(app)],
     ])();

@@ -61,7 +61,10 @@ export class World {
       return this.count('requests repeated');
     }
     if (this.dice.oneIn(6)) {
-      app.fault = { afterWrites: this.dice.below(3), kind: this.dice.oneIn(3) ? 'diskFull' : 'kill' };
+      app.fault = {
+        afterWrites: this.dice.below(3),
+        kind: this.dice.oneIn(3) ? 'diskFull' : 'kill',
+      };
     }
     flight.land(answer);
     await idle();
@@ -108,7 +111,8 @@ export class World {
     const swimmerId = this.dice.pick(listing.data.swimmers.map(({ id }) => id).sort());
     if (!swimmerId) return;
     const viewerEmail = viewer.signedIn.user.email;
-    const { id, status } = (await call<Share>(token, 'POST', '/shares', { swimmerId, viewerEmail })).data;
+    const { id, status } = (await call<Share>(token, 'POST', '/shares', { swimmerId, viewerEmail }))
+      .data;
     const moved = await (status === 'active'
       ? call<Share>(token, 'DELETE', `/shares/${id}`)
       : call<Share>(viewer.signedIn.token, 'POST', `/shares/${id}/accept`, {}));
@@ -117,7 +121,12 @@ export class World {
   }
 
   private async serve(app: App, request: SyncRequest): Promise<Answer<SyncReply>> {
-    const answer = await this.backend.call<SyncReply>(app.phone.signedIn.token, 'POST', '/sync', request);
+    const answer = await this.backend.call<SyncReply>(
+      app.phone.signedIn.token,
+      'POST',
+      '/sync',
+      request,
+    );
     assert.equal(answer.status, 200, JSON.stringify(answer.data));
     this.witness.served(request, answer.data);
     for (const { status } of answer.data.results) this.count(`changes answered ${status}`);
