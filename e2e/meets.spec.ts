@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { aMeet, anEvent, aSwim, aSwimmer } from '../test/records';
+import { shownNotifications, standInForNotifications } from './support/notifications';
 import { choose, openApp, press, type } from './support/phone';
 import { expect, inspect, test } from './support/test';
 
@@ -17,24 +18,10 @@ const winterOpen = (fields = {}) =>
     ...fields,
   });
 
-/** Headless Chromium has no notification centre, so this stands in for it and keeps what it gets. */
 async function startAt(page: Page, time: string, permission = 'granted') {
   await page.clock.install({ time });
-  await page.addInitScript((state) => {
-    window['shown'] = [];
-    window['Notification'] = class {
-      static permission = state;
-      static requestPermission = async () => (this.permission = 'granted');
-      constructor(title, options) {
-        window['shown'].push(Object.assign(this, { title, ...options }));
-      }
-      close() {}
-    } as never;
-  }, permission);
+  await standInForNotifications(page, permission);
 }
-
-const shown = (page: Page) =>
-  page.evaluate(() => window['shown'].map(({ title, body }) => `${title}: ${body}`));
 
 test('check 6: offline, a call 20 minutes ahead reminds 5 minutes later', async ({ page }) => {
   await startAt(page, '2027-01-16T10:00:00Z', 'default');
@@ -56,12 +43,12 @@ test('check 6: offline, a call 20 minutes ahead reminds 5 minutes later', async 
   await expect(page.getByText('only while this page is open').last()).toBeVisible();
 
   await page.clock.pauseAt('2027-01-16T10:04:58Z');
-  expect(await shown(page)).toEqual([]);
+  expect(await shownNotifications(page)).toEqual([]);
   await expect(page.getByTestId('reminder-alert')).toBeHidden();
   await page.clock.runFor(3000);
   await page.clock.resume();
   const text = 'Mia · 100 Free: Calling room at 10:20 · Heat 3, lane 4';
-  await expect.poll(() => shown(page)).toEqual([text]);
+  await expect.poll(() => shownNotifications(page)).toEqual([text]);
   await expect(page.getByTestId('reminder-alert')).toContainText('Calling room at 10:20');
   await expect(page.getByTestId('meet-event')).toContainText('Go now');
   await inspect(page, 'reminder-alert');
@@ -74,7 +61,7 @@ test('check 6: offline, a call 20 minutes ahead reminds 5 minutes later', async 
   await page.getByTestId('tab-meets').tap();
   await expect(page.getByTestId('live-card')).toContainText('Go now');
   await page.clock.runFor(60_000);
-  expect(await shown(page)).toEqual([]);
+  expect(await shownNotifications(page)).toEqual([]);
 });
 
 test('a meet day shows results and the next call, and can be moved and moved back', async ({
