@@ -67,3 +67,16 @@ it("deleting an account leaves no trace of it in any table, and keeps other peop
   expect(await friend.heldIds()).toEqual(idsOf(leo));
   expect(await (await server.signIn(leaver.user.email)).heldIds()).toEqual([]);
 });
+
+it('lets two accounts that follow each other be deleted at once', async () => {
+  for (let round = 0; round < 15; round++) {
+    const pair = [await server.signInPro(), await server.signInPro()];
+    for (const [place, owner] of pair.entries()) {
+      const child = swimmer();
+      await owner.push(child);
+      await owner.share(child, pair[1 - place]);
+    }
+    const replies = await Promise.all(pair.map((each) => each.call('DELETE', '/account')));
+    expect(replies.map(({ status }) => status)).toEqual([200, 200]);
+  }
+});

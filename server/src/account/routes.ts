@@ -1,6 +1,6 @@
 import type { Account } from '@swim/domain/api/replies';
 import { purchaseRequest } from '@swim/domain/api/requests';
-import { eq } from 'drizzle-orm';
+import { eq, inArray, or } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 
 import type { Context } from '../context';
@@ -29,10 +29,17 @@ export function accountRoutes(app: FastifyInstance, { db, now }: Context): void 
   app.delete('/account', (request) =>
     asSoleWriter(db, request.user.id, async (tx, { id, email }) => {
       await tx.delete(records).where(eq(records.ownerId, id));
-      await tx.delete(shares).where(eq(shares.viewerEmail, email));
+      // Locked in one order, or two leavers who follow each other would deadlock.
+      const sentOrReceived = tx
+        .select({ id: shares.id })
+        .from(shares)
+        .where(or(eq(shares.ownerId, id), eq(shares.viewerEmail, email)))
+        .orderBy(shares.id)
+        .for('update');
+      await tx.delete(shares).where(inArray(shares.id, sentOrReceived));
       await tx.delete(signInCodes).where(eq(signInCodes.email, email));
       await tx.delete(socialLogins).where(eq(socialLogins.email, email));
-      // Sessions, sent shares, notices and photos go with the user, by their foreign keys.
+      // Sessions, runs, notices and photos go with the user, by their foreign keys.
       await tx.delete(users).where(eq(users.id, id));
       return {};
     }),
