@@ -1,5 +1,7 @@
+import { subscribe } from 'node:diagnostics_channel';
 import { setTimeout } from 'node:timers/promises';
 
+import { PHOTO_LIMIT_BYTES } from '@swim/domain/api/requests';
 import { describe, expect, it } from 'vitest';
 
 import { photos } from '../src/db/schema';
@@ -80,13 +82,18 @@ describe('scoreboard photos', () => {
   it('are read while /sync keeps answering, and then deleted', async () => {
     const owner = await server.signInPro();
     const { url } = (await upload(owner, await drawBoard(ROWS))).body;
-    let reply;
-    const reading = read(owner, url).then((answer) => (reply = answer));
-    let syncs = 0;
-    for (; !reply; syncs++) await Promise.all([owner.pull(), setTimeout(20)]);
-    await reading;
-    expect(reply.body).toEqual({ rows: ROWS });
-    expect(syncs).toBeGreaterThan(10);
+    const started = new Promise((resolve) => subscribe('child_process', resolve));
+    const order = [];
+    const reading = read(owner, url).finally(() => order.push('read'));
+    // Held still, the worker cannot finish first, however quick the machine.
+    const { process: worker } = await started;
+    worker.kill('SIGSTOP');
+    const [saved] = await owner.push(swimmer());
+    order.push(saved.status);
+    worker.kill('SIGCONT');
+
+    expect((await reading).body).toEqual({ rows: ROWS });
+    expect(order).toEqual(['applied', 'read']);
     expect(await server.db.$count(photos)).toBe(0);
   });
 
@@ -98,7 +105,7 @@ describe('scoreboard photos', () => {
       expect.stringMatching(/not a photo/),
     ]);
     for (const over of [1, 5_000_000]) {
-      const large = await upload(owner, Buffer.alloc(15 * 2 ** 20 + over));
+      const large = await upload(owner, Buffer.alloc(PHOTO_LIMIT_BYTES + over));
       expect([large.status, large.body.error.message]).toEqual([
         413,
         expect.stringMatching(/15 MB/),
@@ -107,6 +114,25 @@ describe('scoreboard photos', () => {
     const { url } = (await upload(owner, (await blankPhoto()).subarray(0, 120))).body;
     expect((await read(owner, url)).body.error.code).toBe('bad_photo');
     expect(await server.db.$count(photos)).toBe(0);
+  });
+
+  it('are refused, not cut short, when the byte past the limit comes late', async () => {
+    const owner = await server.signInPro();
+    async function* slowly() {
+      yield Buffer.from(
+        '--end\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n',
+      );
+      const photo = await blankPhoto();
+      yield Buffer.concat([photo], PHOTO_LIMIT_BYTES);
+      await setTimeout(500);
+      yield Buffer.from('x\r\n--end--\r\n');
+    }
+    const headers = {
+      authorization: `Bearer ${owner.token}`,
+      'content-type': 'multipart/form-data; boundary=end',
+    };
+    const request = { method: 'POST', headers, body: slowly(), duplex: 'half' };
+    expect((await fetch(`${server.url}/media`, request)).status).toBe(413);
   });
 
   it('are looked up and never fetched, and do not pile up', async () => {

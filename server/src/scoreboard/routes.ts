@@ -1,7 +1,7 @@
 import multipart from '@fastify/multipart';
 import type { BoardRow } from '@swim/domain/api/replies';
 import { ocrRequest, PHOTO_LIMIT_BYTES } from '@swim/domain/api/requests';
-import type { FastifyError, FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { requirePro } from '../account/plan';
 import type { Context } from '../context';
@@ -23,12 +23,11 @@ const tooLarge = (): Refused =>
 async function uploadOf(request: FastifyRequest): Promise<Buffer> {
   if (Number(request.headers['content-length']) > PHOTO_LIMIT_BYTES + FORM_OVERHEAD_BYTES)
     throw tooLarge();
-  try {
-    const file = await request.file();
-    if (file) return await file.toBuffer();
-  } catch (error) {
-    if ((error as FastifyError).code === 'FST_REQ_FILE_TOO_LARGE') throw tooLarge();
-  }
+  const part = await request.file().catch(() => undefined);
+  const image = await part?.toBuffer().catch(() => undefined);
+  // toBuffer does not always fail on a file that was cut off at the limit.
+  if (part?.file.truncated) throw tooLarge();
+  if (image) return image;
   throw new Refused(400, 'invalid_request', 'Send the photo as multipart, in the field "file".');
 }
 

@@ -11,7 +11,7 @@ const LONGEST_DETECTED_SIDE = 1440;
 const SAMPLES = 6;
 const BLURS = [0, 1.2, 1.8, 2.5];
 
-export interface FlatBoard {
+interface FlatBoard {
   picture: Image;
   boxes: Quad[];
   /** The blur at which its text reads best. */
