@@ -28,6 +28,12 @@ describe('signing in by code', () => {
     expect(body.token).not.toBe(first.token);
   });
 
+  it('takes a code as it is pasted', async () => {
+    const [email, code] = await codeSent();
+    const pasted = ` ${code.slice(0, 3)}\u00a0${code.slice(3)}\n`;
+    expect((await verify(email, pasted)).status).toBe(200);
+  });
+
   it('takes a code once, even from parallel requests', async () => {
     const [email, code] = await codeSent();
     const replies = await Promise.all([1, 2, 3].map(() => verify(email, code)));

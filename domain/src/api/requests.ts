@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { dateField, emailField, idField, instantField, optional } from '../records/fields';
+import { dateField, emailField, idField, instantField, optional, orElse } from '../records/fields';
 import { PURCHASES } from '../subscription';
 import { SYNC_BATCH_LIMIT } from './sync';
 
@@ -42,10 +42,12 @@ export const syncEnvelope = body({
   cursor: optional(z.string('The cursor is null, or the text of the last reply.')),
   sentAt: instantField,
   deviceId: optional(idField),
-  changes: z
-    .array(z.unknown(), 'The changes are a list.')
-    .max(SYNC_BATCH_LIMIT, `A batch holds at most ${SYNC_BATCH_LIMIT} changes.`)
-    .default([]),
+  changes: orElse(
+    z
+      .array(z.unknown(), 'The changes are a list.')
+      .max(SYNC_BATCH_LIMIT, `A batch holds at most ${SYNC_BATCH_LIMIT} changes.`),
+    [],
+  ),
 });
 
 export const ocrRequest = body({ url: z.string('Give the url that POST /media returned.') });

@@ -1,6 +1,7 @@
 import { POOLS, type Stroke, STROKE_NAMES, type SwimEvent } from '../events';
 import type { Phase } from '../pacing/scores';
-import { STROKE_GUIDES, usualShare } from '../strokes/guides';
+import { usualShare } from '../pacing/usual';
+import { STROKE_GUIDES } from '../strokes/guides';
 import { MEDLEY_ORDER } from '../strokes/legs';
 import { formatTime } from '../time/format';
 import type { AgeBand } from './ages';

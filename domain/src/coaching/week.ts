@@ -15,7 +15,7 @@ import {
 import { easySwim, type Fit } from './sets';
 import { weakSpotsOf } from './weakSpots';
 
-export interface WeekRequest {
+interface WeekRequest {
   swimmer: Coached;
   /** This swimmer's swims, without the deleted ones. */
   swims: readonly Ranked[];

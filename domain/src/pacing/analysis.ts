@@ -4,7 +4,7 @@ import { lineFor } from './lines';
 import { evenLaps, mean } from './ratios';
 import { type Phase, scoresOf, TYPICAL_SCORE } from './scores';
 
-export interface PhaseScore {
+interface PhaseScore {
   /** 0 to 100; 50 is typical for the event. */
   score: number;
   line: string;
@@ -12,13 +12,13 @@ export interface PhaseScore {
   compared: boolean;
 }
 
-export interface Analysis {
+interface Analysis {
   start: PhaseScore;
   turn?: PhaseScore;
   finish: PhaseScore;
 }
 
-export interface AverageScores extends Record<Phase, number> {
+interface AverageScores extends Record<Phase, number> {
   swimCount: number;
 }
 

@@ -8,7 +8,7 @@ import { historyOf } from './history';
 
 export type Trended = Ranked & Pick<Swim, 'context'>;
 
-export interface Trend {
+interface Trend {
   event: SwimEvent;
   direction: 'faster' | 'steady' | 'slower';
   /** The mean of the later swims less the mean of the earlier ones; negative is faster. */

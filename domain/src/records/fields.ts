@@ -51,6 +51,14 @@ export function optional<T extends z.ZodType>(
   return z.preprocess((value) => (isBlank(value) ? undefined : value), field.optional()).optional();
 }
 
+/** An optional field that comes out as `fallback` when it is left out. */
+export function orElse<T extends z.ZodType>(
+  field: T,
+  fallback: z.output<T>,
+): z.ZodType<z.output<T>> {
+  return optional(field).transform((value) => value ?? fallback);
+}
+
 export const strokeField = z.enum(STROKES, `The stroke is one of ${STROKES.join(', ')}.`);
 export const courseField = z.enum(COURSES, `The course is one of ${COURSES.join(', ')}.`);
 export const distanceField = wholeField('The distance', 25, 1650);

@@ -9,6 +9,7 @@ import {
   instantField,
   lineField,
   optional,
+  orElse,
   report,
   strokeField,
   wholeField,
@@ -33,7 +34,7 @@ export const meetSchema = z
     venue: optional(lineField('a venue', 120)),
     startDate: dateField,
     endDate: dateField,
-    reminderLeadMin: reminderLeadField.default(DEFAULT_REMINDER_LEAD_MIN),
+    reminderLeadMin: orElse(reminderLeadField, DEFAULT_REMINDER_LEAD_MIN),
     course: courseField,
     timeZone: z.string().max(64).refine(isTimeZone, 'Use a time zone like Europe/London.'),
   })

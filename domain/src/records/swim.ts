@@ -10,12 +10,13 @@ import {
   idField,
   instantField,
   optional,
+  orElse,
   report,
   strokeField,
 } from './fields';
 
-export const SOURCES = ['stopwatch', 'manual', 'ocr'] as const;
-export const CONTEXTS = ['training', 'meet'] as const;
+const SOURCES = ['stopwatch', 'manual', 'ocr'] as const;
+const CONTEXTS = ['training', 'meet'] as const;
 
 const splitSchema = z.object({
   distance: z.int('A split needs a distance.'),
@@ -67,7 +68,7 @@ export const swimSchema = z
     meetEventId: optional(idField),
     disqualified: optional(z.boolean()),
     unfinished: optional(z.boolean()),
-    splits: z.array(splitSchema).max(66, 'A swim has at most 66 splits.').default([]),
+    splits: orElse(z.array(splitSchema).max(66, 'A swim has at most 66 splits.'), []),
   })
   .superRefine((swim, context) => {
     report(context, ['distance'], eventProblem(swim));

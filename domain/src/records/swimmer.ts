@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { baseFields, instantField, lineField, optional } from './fields';
 
-export const CATEGORIES = ['female', 'male', 'open'] as const;
+const CATEGORIES = ['female', 'male', 'open'] as const;
 
 const BIRTH_YEAR_FORM = 'Enter the birth year in four digits, like 2013.';
 

@@ -2,7 +2,8 @@ import { describe, expect, it } from 'vitest';
 
 import { COURSES, eventProblem, POOLS, STROKES } from '../events';
 import { event, EVERY_EVENT, swim } from '../test/performances';
-import { STROKE_GUIDES, usualShare, wallName } from './guides';
+import { usualShare } from '../pacing/usual';
+import { STROKE_GUIDES, wallName } from './guides';
 
 function cue(text: string, reached: number, nextWall: number, elapsedMs = reached * 700, best?) {
   const splits = reached ? [{ distance: reached, cumulativeMs: elapsedMs }] : [];

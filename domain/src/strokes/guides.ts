@@ -7,8 +7,6 @@ import { legInto } from './legs';
 import { medley } from './medley';
 import type { StrokeGuide } from './types';
 
-export { usualShare } from '../pacing/usual';
-
 /** All that is known of each stroke. Screens read these, and never branch on the stroke. */
 export const STROKE_GUIDES: Record<Stroke, StrokeGuide> = {
   FR: freestyle,
