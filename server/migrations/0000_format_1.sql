@@ -34,6 +34,13 @@ CREATE TABLE "records" (
 	"displaced" json
 );
 --> statement-breakpoint
+CREATE TABLE "runs" (
+	"owner_id" text NOT NULL,
+	"run" text NOT NULL,
+	"last_seq" bigint NOT NULL,
+	CONSTRAINT "runs_owner_id_run_pk" PRIMARY KEY("owner_id","run")
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"user_id" text NOT NULL,
@@ -75,11 +82,13 @@ CREATE TABLE "users" (
 	"plan_expires_at" timestamp with time zone,
 	"trial_used" boolean DEFAULT false NOT NULL,
 	"last_seq" bigint DEFAULT 0 NOT NULL,
+	"last_run" text DEFAULT '' NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "runs" ADD CONSTRAINT "runs_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shares" ADD CONSTRAINT "shares_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "notices_by_owner" ON "notices" USING btree ("owner_id");--> statement-breakpoint

@@ -8,7 +8,7 @@ import { digest } from './secrets';
 export const HOUR_MS = 3_600_000;
 export const DAY_MS = 24 * HOUR_MS;
 
-export interface Allowance {
+interface Allowance {
   /** What is counted, and for whom. Stored hashed, since it can hold an address. */
   key: string;
   most: number;

@@ -10,8 +10,9 @@ import { edit, swim, swimmer } from './records';
 import { freshStorage } from './storage';
 import { TestServer } from './testServer';
 
-/** What the owner's phone held when the sample was saved. */
-const CURSOR = 'W1siMGEzMzA4MjgtNzM5OS00YTk0LTllMGMtNzY2MWIzOTI1MGY4Iiw5XV0';
+/** What the owner's phone held one restart and one delete before the sample was saved. */
+const CURSOR =
+  'W1siMGEzMzA4MjgtNzM5OS00YTk0LTllMGMtNzY2MWIzOTI1MGY4Iiw4LDgsIjVkMGY2YzFlLThhNDctNGMwYi05YjUyLTNmMWU3YTZkMmM5MCJdXQ';
 const MIA = swimmer({ id: 'swimmer-mia', updatedAt: '2027-01-06T07:00:18.563Z' });
 
 async function storageHolding(sample) {
@@ -40,7 +41,9 @@ it('opens format 1, with its accounts, records, shares, cursors and receipts', a
   expect(await owner.heldIds()).toEqual([...shared, 'plan-week'].sort());
   expect(await viewer.heldIds()).toEqual(shared);
   expect(viewer.held.get('swim-kept')).toMatchObject({ totalMs: 65_320, splits: { length: 4 } });
-  expect((await owner.sync([], { cursor: CURSOR })).changes).toEqual([]);
+  expect((await owner.sync([], { cursor: CURSOR })).changes).toMatchObject([
+    { record: { id: 'swim-deleted' } },
+  ]);
   expect(await owner.push(MIA, edit(MIA, 1, { club: 'Otters' }), swim(MIA))).toMatchObject([
     { status: 'applied', version: 1 },
     { status: 'applied', version: 2 },

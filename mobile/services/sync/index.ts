@@ -9,7 +9,7 @@ import { createSyncEngine } from './engine';
 import { refreshAccount } from './refresh';
 import { scheduleSync } from './schedule';
 
-export interface SyncService extends Service {
+interface SyncService extends Service {
   syncNow(): Promise<void>;
 }
 

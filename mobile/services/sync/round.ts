@@ -2,6 +2,7 @@ import { type PushedChange, SYNC_BATCH_LIMIT, type SyncReply } from '@swim/domai
 
 import { CallFailure } from '@/lib/api/failure';
 import { postSync } from '@/lib/api/sync';
+import { newId } from '@/store/ledger/edits';
 import type { Entry } from '@/store/ledger/entry';
 import { commit } from '@/store/ledger/persistence';
 import { selectQueue } from '@/store/selectors/sync';
@@ -9,7 +10,7 @@ import { pullRestarted, syncProgressed } from '@/store/slices/sync';
 import type { AccountStore } from '@/store/types';
 
 import type { ServiceContext } from '../types';
-import { acknowledge, receive, reject, rejectUnexplained } from './settle';
+import { acknowledge, receive, reject, rejectUnexplained, requeueOwn } from './settle';
 import { someoneLeft, sweepDependants, sweepStranded, sweepUnshared } from './sweep';
 import { Workbench } from './workbench';
 
@@ -67,6 +68,13 @@ async function takeRefusal(store: AccountStore, sent: Entry[], error: unknown): 
   if (!(error instanceof CallFailure)) throw error;
   const { code, message, ids } = error;
   if (code === 'bad_cursor' && store.getState().sync.cursor !== null) {
+    store.dispatch(pullRestarted());
+    return;
+  }
+  if (code === 'restored' && store.getState().sync.cursor !== null) {
+    await work(store, (bench) => requeueOwn(bench, store.getState().account.id));
+    // Under its old name, the server would take these for delayed requests and let them lose.
+    store.dispatch(syncProgressed({ deviceId: newId() }));
     store.dispatch(pullRestarted());
     return;
   }

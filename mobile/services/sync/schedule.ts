@@ -6,7 +6,7 @@ const POLL_MS = 20_000;
 const FIRST_RETRY_MS = 2_000;
 const LONGEST_RETRY_MS = 120_000;
 
-export interface Schedule {
+interface Schedule {
   /** Something suggests that the server can be reached or has news: go now, whatever the backoff. */
   wake(): void;
   stop(): void;

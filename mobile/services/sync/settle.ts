@@ -2,6 +2,8 @@ import type { ChangeResult, PulledChange } from '@swim/domain/api/sync';
 
 import type { Entry } from '@/store/ledger/entry';
 import { parentsOf } from '@/store/ledger/queue';
+import { allEntries } from '@/store/ledger/shelves';
+import { isOwnedBy } from '@/store/selectors/records';
 
 import type { Workbench } from './workbench';
 
@@ -85,5 +87,14 @@ export function rejectUnexplained(bench: Workbench, sent: Entry, result: ChangeR
   const { reason, message = '' } = result;
   if (reason && parentsOf(sent).every(({ kind, id }) => bench.find(kind, id)?.queued === false)) {
     reject(bench, sent, { reason, message });
+  }
+}
+
+/** After the server was restored its versions mean nothing, so each record is judged by its time. */
+export function requeueOwn(bench: Workbench, userId: string): void {
+  for (const entry of allEntries(bench.shelves())) {
+    if (isOwnedBy(entry.record, userId)) {
+      bench.put({ ...entry, version: 0, queued: true, heldBack: undefined });
+    }
   }
 }

@@ -37,7 +37,20 @@ export const users = pgTable('users', {
   trialUsed: boolean('trial_used').notNull().default(false),
   /** The last `seq` given out. Writers lock this row, so an owner's `seq`s commit in order. */
   lastSeq: bigint('last_seq', WHOLE).notNull().default(0),
+  /** The run of a server that gave it out. */
+  lastRun: text('last_run').notNull().default(''),
 });
+
+/** The last `seq` that each earlier run of a server gave out for an account. */
+export const runs = pgTable(
+  'runs',
+  {
+    ownerId: text('owner_id').notNull().references(userId, CASCADE),
+    run: text('run').notNull(),
+    lastSeq: bigint('last_seq', WHOLE).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.ownerId, table.run] })],
+);
 
 export const sessions = pgTable(
   'sessions',

@@ -4,13 +4,14 @@ import { and, eq } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { records, shares, type UserRow, users } from '../db/schema';
 import { Refused } from '../http/refusal';
+import type { Head } from '../sync/history';
 import { living } from '../sync/rows';
 
 /** A swimmer whom someone else has shared with a user, and how far that owner's changes go. */
-interface Following {
+interface Following extends Head {
   shareId: string;
   swimmerId: string;
-  lastSeq: number;
+  ownerId: string;
 }
 
 export function notOwner(ids: string[]): Refused {
@@ -29,7 +30,13 @@ export async function ownSwimmer(db: Db, user: UserRow, swimmerId: string): Prom
 
 export function followingsOf(db: Db, user: UserRow): Promise<Following[]> {
   return db
-    .select({ shareId: shares.id, swimmerId: shares.swimmerId, lastSeq: users.lastSeq })
+    .select({
+      shareId: shares.id,
+      swimmerId: shares.swimmerId,
+      ownerId: users.id,
+      lastSeq: users.lastSeq,
+      lastRun: users.lastRun,
+    })
     .from(shares)
     .innerJoin(users, eq(users.id, shares.ownerId))
     .where(and(eq(shares.viewerEmail, user.email), eq(shares.status, 'active')))

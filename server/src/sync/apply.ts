@@ -5,7 +5,13 @@ import type { Receipt, RecordRow } from '../db/schema';
 import { digest } from '../secrets';
 import type { SoundChange } from './changes';
 import { type Attempt, correctedMs, earlierReceipt, judge } from './judge';
-import { hasDeletedParent, objectionTo, parentsOf, withoutGoneEvent } from './relations';
+import {
+  hasDeletedParent,
+  objectionTo,
+  parentsOf,
+  type Pushed,
+  withoutGoneEvent,
+} from './relations';
 import { recordOf, type Rows } from './rows';
 
 const RECEIPTS_KEPT = 50;
@@ -13,14 +19,14 @@ const RECEIPTS_KEPT = 50;
 /** One push. `rows` holds what it touches, and takes each change as it is applied. */
 export interface Batch {
   ownerId: string;
-  deviceId?: string;
+  deviceId: string;
   sentMs: number;
   now: number;
-  pushedIds: Set<string>;
+  pushed: Pushed;
   rows: Rows;
 }
 
-function attemptOf(change: SoundChange, deviceId: string | undefined): Attempt {
+function attemptOf(change: SoundChange, deviceId: string): Attempt {
   const { baseVersion, phoneMs } = change;
   const fingerprint = digest(JSON.stringify(recordOf(change))).slice(0, 16);
   return { fingerprint, deviceId, baseVersion, phoneMs };
@@ -84,7 +90,7 @@ export function applyChange(change: SoundChange, batch: Batch): ChangeResult {
   const repeated = stored && earlierReceipt(stored, attempt);
   if (repeated) return answerRepeat(change, stored, repeated);
 
-  const objection = body && objectionTo({ kind, record: body } as Kinded, rows, batch.pushedIds);
+  const objection = body && objectionTo({ kind, record: body } as Kinded, rows, batch.pushed);
   if (objection) return { id, status: 'invalid', version, ...objection };
 
   const editedMs = correctedMs(change.phoneMs, batch.sentMs, batch.now);

@@ -24,14 +24,11 @@ export function earlierReceipt(stored: RecordRow, attempt: Attempt): Receipt | u
   );
 }
 
-const samePhone = (receipt: Receipt, attempt: Attempt): boolean =>
-  attempt.deviceId !== undefined && receipt.deviceId === attempt.deviceId;
-
 /** Its own phone has sent a later edit already. */
 function isStraggler(stored: RecordRow, attempt: Attempt): boolean {
   return stored.receipts.some(
     (receipt) =>
-      samePhone(receipt, attempt) &&
+      receipt.deviceId === attempt.deviceId &&
       (receipt.baseVersion - attempt.baseVersion || receipt.phoneMs - attempt.phoneMs) > 0,
   );
 }
@@ -53,7 +50,7 @@ export function judge(
     ({ version, lost }) => version === stored.version && !lost,
   );
   const pushedDelete = lastWrite && !stored.body;
-  if (lastWrite && samePhone(lastWrite, attempt)) {
+  if (lastWrite && lastWrite.deviceId === attempt.deviceId) {
     // Only the reply was lost: the phone is building on its own edit.
     return pushedDelete && lastWrite.phoneMs >= attempt.phoneMs ? 'lost' : 'follows';
   }

@@ -5,10 +5,11 @@ import type { UserRow } from '../db/schema';
 import { followingsOf } from '../swimmers/access';
 import { type Positions, writeCursor } from './cursor';
 import { type FeedEntry, readOwnFeed, readSharedFeed, type Span } from './feeds';
+import { type Head, wasUndone } from './history';
 
-interface Feed {
+interface Feed extends Head {
   key: string;
-  lastSeq: number;
+  ownerId: string;
   read(span: Span): Promise<FeedEntry[]>;
 }
 
@@ -24,22 +25,28 @@ export async function pull(
   const followings = await followingsOf(db, user);
   const sharedSwimmerIds = followings.map(({ swimmerId }) => swimmerId);
   const feeds: Feed[] = [
-    { key: user.id, lastSeq: user.lastSeq, read: (span) => readOwnFeed(db, user.id, span) },
-    ...followings.map(({ shareId, swimmerId, lastSeq }) => ({
+    {
+      key: user.id,
+      ownerId: user.id,
+      lastSeq: user.lastSeq,
+      lastRun: user.lastRun,
+      read: (span) => readOwnFeed(db, user.id, span),
+    },
+    ...followings.map(({ shareId, swimmerId, ...owner }) => ({
+      ...owner,
       key: shareId,
-      lastSeq,
       read: (span: Span) => readSharedFeed(db, swimmerId, sharedSwimmerIds, span),
     })),
   ];
 
   const changes: PulledChange[] = [];
-  const reached: Positions = new Map();
+  const to: Positions = new Map();
   let more = false;
-  for (const { key, lastSeq, read } of feeds) {
-    // A phone is ahead of the server only after a restore from a backup. It then starts over.
-    const claimed = from.get(key) ?? 0;
-    const after = claimed > lastSeq ? 0 : claimed;
-    reached.set(key, after);
+  for (const { key, ownerId, read, ...head } of feeds) {
+    const { lastSeq } = head;
+    const seen = from.get(key);
+    const after = seen && !(await wasUndone(db, ownerId, head, seen)) ? seen.reached : 0;
+    to.set(key, { ...head, reached: after });
     if (more || after === lastSeq) continue;
 
     const room = SYNC_BATCH_LIMIT - changes.length;
@@ -47,7 +54,7 @@ export async function pull(
     const page = entries.slice(0, room);
     changes.push(...page.map(({ change }) => change));
     more = entries.length > room;
-    reached.set(key, more ? (page.at(-1)?.seq ?? after) : lastSeq);
+    to.set(key, { ...head, reached: more ? (page.at(-1)?.seq ?? after) : lastSeq });
   }
-  return { changes, cursor: writeCursor(reached), more, sharedSwimmerIds };
+  return { changes, cursor: writeCursor(to), more, sharedSwimmerIds };
 }

@@ -1,12 +1,12 @@
 import type { ChangeResult } from '@swim/domain/api/sync';
 import { KINDS } from '@swim/domain/records/kinds';
-import { eq } from 'drizzle-orm';
 
 import type { Db } from '../db/database';
-import { type UserRow, users } from '../db/schema';
+import type { UserRow } from '../db/schema';
 import { notOwner } from '../swimmers/access';
 import { applyChange, type Batch } from './apply';
 import type { BrokenChange, SoundChange } from './changes';
+import { type Head, moveHead } from './history';
 import { noticesOf } from './notices';
 import type { Rows } from './rows';
 import { loadRows, removeChildren, saveNotices, saveRows } from './store';
@@ -54,7 +54,6 @@ async function saveDifference(tx: Db, owner: UserRow, before: Rows, rows: Rows):
     const isParent = row.kind === 'swimmer' || row.kind === 'meet';
     if (isParent && !row.body) seq = await removeChildren(tx, row, seq);
   }
-  await tx.update(users).set({ lastSeq: seq }).where(eq(users.id, owner.id));
   return seq;
 }
 
@@ -63,8 +62,8 @@ export async function push(
   tx: Db,
   owner: UserRow,
   changes: Change[],
-  sending: Pick<Batch, 'deviceId' | 'sentMs' | 'now'>,
-): Promise<{ results: ChangeResult[]; lastSeq: number }> {
+  { run, ...sending }: Pick<Batch, 'deviceId' | 'sentMs' | 'now'> & { run: string },
+): Promise<{ results: ChangeResult[]; head: Head }> {
   const sound = changes.filter((change) => 'kind' in change);
   const before = await loadRows(
     tx,
@@ -77,7 +76,9 @@ export async function push(
   if (trespassing.length > 0) throw notOwner([...new Set(trespassing.map(({ id }) => id))]);
 
   const rows = new Map(before);
-  const pushedIds = new Set(sound.map(({ id }) => id));
-  const results = applyParentsFirst(changes, { ...sending, ownerId: owner.id, pushedIds, rows });
-  return { results, lastSeq: await saveDifference(tx, owner, before, rows) };
+  const pushed = new Map(sound.map((change) => [change.id, change]));
+  const results = applyParentsFirst(changes, { ...sending, ownerId: owner.id, pushed, rows });
+  const head = { lastSeq: await saveDifference(tx, owner, before, rows), lastRun: run };
+  await moveHead(tx, owner, head);
+  return { results, head };
 }

@@ -5,6 +5,9 @@ import type { Kind, Kinded, RecordOf } from '@swim/domain/records/kinds';
 import type { RecordRow } from '../db/schema';
 import { eventsOfMeet, living, type Rows } from './rows';
 
+/** A batch's records by id. */
+export type Pushed = Map<string, Pick<RecordRow, 'kind' | 'body'>>;
+
 type Objection = Pick<ChangeResult, 'message' | 'reason'>;
 
 function objectionToEvent(event: RecordOf['event'], rows: Rows): Objection | undefined {
@@ -17,20 +20,22 @@ function objectionToEvent(event: RecordOf['event'], rows: Rows): Objection | und
 function objectionToMeet(
   meet: RecordOf['meet'],
   rows: Rows,
-  pushed: Set<string>,
+  pushed: Pushed,
 ): Objection | undefined {
-  for (const event of eventsOfMeet(rows, meet.id)) {
-    const problem = !pushed.has(event.id) && eventProblem({ ...event, course: meet.course });
+  for (const stored of eventsOfMeet(rows, meet.id)) {
+    const event = pushed.has(stored.id) ? living('event', pushed.get(stored.id)) : stored;
+    if (event?.meetId !== meet.id) continue;
+    const problem = eventProblem({ ...event, course: meet.course });
     if (problem) return { message: `course: The meet has a ${raceName(event)}. ${problem}` };
   }
   return undefined;
 }
 
-/** Why a record, sound in itself, does not fit among the others. `pushed` is the batch's ids. */
+/** Why a record, sound in itself, does not fit among the others. */
 export function objectionTo(
   { kind, record }: Kinded,
   rows: Rows,
-  pushed: Set<string>,
+  pushed: Pushed,
 ): Objection | undefined {
   if (kind === 'swimmer') return undefined;
   if (kind === 'meet') return objectionToMeet(record, rows, pushed);

@@ -44,6 +44,11 @@ CREATE TABLE public.records (
     receipts json NOT NULL,
     displaced json
 );
+CREATE TABLE public.runs (
+    owner_id text NOT NULL,
+    run text NOT NULL,
+    last_seq bigint NOT NULL
+);
 CREATE TABLE public.sessions (
     token_hash text NOT NULL,
     user_id text NOT NULL,
@@ -79,10 +84,11 @@ CREATE TABLE public.users (
     plan text DEFAULT 'free'::text NOT NULL,
     plan_expires_at timestamp with time zone,
     trial_used boolean DEFAULT false NOT NULL,
-    last_seq bigint DEFAULT 0 NOT NULL
+    last_seq bigint DEFAULT 0 NOT NULL,
+    last_run text DEFAULT ''::text NOT NULL
 );
 ALTER TABLE ONLY drizzle.__drizzle_migrations ALTER COLUMN id SET DEFAULT nextval('drizzle.__drizzle_migrations_id_seq'::regclass);
-INSERT INTO drizzle.__drizzle_migrations VALUES (1, '78b28d9e07bc70141b97c49e59360fb32aaf871cfc02ea1ccd6f4eadd6938801', 1799217810223);
+INSERT INTO drizzle.__drizzle_migrations VALUES (1, '6834414d37c89e52af23d20ad19a246808ea72d5fa02f1070245afdb53e6fe0a', 1799222634183);
 INSERT INTO public.allowances VALUES ('4mHgmh0OEekysTiyExbYEWKi3IV5DkQVHQbsLnK7Moo', 2, '2027-01-06 08:00:18.463+00');
 INSERT INTO public.allowances VALUES ('5g_iqndFk4RFFlySAU2UJ06bBVSEKOVfuC7EolwUgGU', 1, '2027-01-07 07:00:18.639+00');
 INSERT INTO public.notices VALUES ('swimmer-mia', 'meet-county', '0a330828-7399-4a94-9e0c-7661b39250f8', 1);
@@ -92,12 +98,13 @@ INSERT INTO public.records VALUES ('event-100-free', 'event', '0a330828-7399-4a9
 INSERT INTO public.records VALUES ('swim-kept', 'swim', '0a330828-7399-4a94-9e0c-7661b39250f8', 'swimmer-mia', NULL, 1, 5, 1799218818565, '{"id":"swim-kept","updatedAt":"2027-01-06T07:00:18.565Z","swimmerId":"swimmer-mia","stroke":"FR","distance":100,"course":"SCM","totalMs":65320,"source":"stopwatch","context":"training","swamAt":"2027-01-02T10:00:00.000Z","meetEventId":"event-100-free","splits":[{"distance":25,"cumulativeMs":15010},{"distance":50,"cumulativeMs":31500},{"distance":75,"cumulativeMs":48400},{"distance":100,"cumulativeMs":65320}],"ownerId":"0a330828-7399-4a94-9e0c-7661b39250f8","recordedBy":"0a330828-7399-4a94-9e0c-7661b39250f8"}', NULL, '[{"fingerprint":"4qSHJAmvg9cp42CW","deviceId":"first-phone","baseVersion":0,"phoneMs":1799218818565,"version":1}]', NULL);
 INSERT INTO public.records VALUES ('goal-free', 'goal', '0a330828-7399-4a94-9e0c-7661b39250f8', 'swimmer-mia', NULL, 1, 7, 1799218818565, '{"id":"goal-free","updatedAt":"2027-01-06T07:00:18.565Z","swimmerId":"swimmer-mia","stroke":"FR","distance":100,"course":"SCM","targetMs":63000,"dueDate":"2027-06-01","ownerId":"0a330828-7399-4a94-9e0c-7661b39250f8"}', NULL, '[{"fingerprint":"fafV16LD5gkggH_N","deviceId":"first-phone","baseVersion":0,"phoneMs":1799218818565,"version":1}]', NULL);
 INSERT INTO public.records VALUES ('plan-week', 'plan', '0a330828-7399-4a94-9e0c-7661b39250f8', 'swimmer-mia', NULL, 1, 8, 1799218818565, '{"id":"plan-week","updatedAt":"2027-01-06T07:00:18.565Z","swimmerId":"swimmer-mia","weekStart":"2027-01-04","sessions":[{"day":0,"focus":"Turns","sets":["8 x 50"],"done":false}],"ownerId":"0a330828-7399-4a94-9e0c-7661b39250f8"}', NULL, '[{"fingerprint":"K4LRofHQumJM8Ozu","deviceId":"first-phone","baseVersion":0,"phoneMs":1799218818565,"version":1}]', NULL);
-INSERT INTO public.records VALUES ('swim-deleted', 'swim', '0a330828-7399-4a94-9e0c-7661b39250f8', 'swimmer-mia', NULL, 2, 9, 1799218818620, NULL, '2027-01-06T07:00:18.620Z', '[{"fingerprint":"il8TbziY2lFqP8AB","deviceId":"first-phone","baseVersion":0,"phoneMs":1799218818565,"version":1},{"fingerprint":"_RLEl5O6P06TnyFc","baseVersion":1,"phoneMs":1799218818620,"version":2}]', NULL);
+INSERT INTO public.records VALUES ('swim-deleted', 'swim', '0a330828-7399-4a94-9e0c-7661b39250f8', 'swimmer-mia', NULL, 2, 9, 1799218818620, NULL, '2027-01-06T07:00:18.620Z', '[{"fingerprint":"il8TbziY2lFqP8AB","deviceId":"first-phone","baseVersion":0,"phoneMs":1799218818565,"version":1},{"fingerprint":"_RLEl5O6P06TnyFc","deviceId":"second-phone","baseVersion":1,"phoneMs":1799218818620,"version":2}]', NULL);
+INSERT INTO public.runs VALUES ('0a330828-7399-4a94-9e0c-7661b39250f8', '5d0f6c1e-8a47-4c0b-9b52-3f1e7a6d2c90', 8);
 INSERT INTO public.sessions VALUES ('_sgjy5_8oJJ1rJzY93yDUx2l9t9ENcFoU6LFZtCMhkw', '0a330828-7399-4a94-9e0c-7661b39250f8', '2027-01-06 07:00:18.506+00');
 INSERT INTO public.sessions VALUES ('PXsXle2R1W42IkUfrwkOlYmCdY4uTP1fVu7LKSqBKAc', '64cba696-be06-4396-b616-b787c5ffaf29', '2027-01-06 07:00:18.548+00');
 INSERT INTO public.shares VALUES ('2c7350cc-529a-4a45-b79e-5955a1cedf00', 'swimmer-mia', '0a330828-7399-4a94-9e0c-7661b39250f8', 'viewer@example.org', 'active', '2027-01-06 07:00:18.639+00');
-INSERT INTO public.users VALUES ('64cba696-be06-4396-b616-b787c5ffaf29', 'viewer@example.org', '2027-01-06 07:00:18.548+00', 'free', NULL, false, 0);
-INSERT INTO public.users VALUES ('0a330828-7399-4a94-9e0c-7661b39250f8', 'owner@example.org', '2027-01-06 07:00:18.506+00', 'trial', '2027-01-13 07:00:18.56+00', true, 9);
+INSERT INTO public.users VALUES ('64cba696-be06-4396-b616-b787c5ffaf29', 'viewer@example.org', '2027-01-06 07:00:18.548+00', 'free', NULL, false, 0, '');
+INSERT INTO public.users VALUES ('0a330828-7399-4a94-9e0c-7661b39250f8', 'owner@example.org', '2027-01-06 07:00:18.506+00', 'trial', '2027-01-13 07:00:18.56+00', true, 9, 'b7e2a913-64d5-4f38-a1c7-90d4e5f8b326');
 SELECT pg_catalog.setval('drizzle.__drizzle_migrations_id_seq', 1, true);
 ALTER TABLE ONLY drizzle.__drizzle_migrations
     ADD CONSTRAINT __drizzle_migrations_pkey PRIMARY KEY (id);
@@ -109,6 +116,8 @@ ALTER TABLE ONLY public.photos
     ADD CONSTRAINT photos_pkey PRIMARY KEY (id);
 ALTER TABLE ONLY public.records
     ADD CONSTRAINT records_pkey PRIMARY KEY (id);
+ALTER TABLE ONLY public.runs
+    ADD CONSTRAINT runs_owner_id_run_pk PRIMARY KEY (owner_id, run);
 ALTER TABLE ONLY public.sessions
     ADD CONSTRAINT sessions_pkey PRIMARY KEY (token_hash);
 ALTER TABLE ONLY public.shares
@@ -136,6 +145,8 @@ ALTER TABLE ONLY public.notices
     ADD CONSTRAINT notices_owner_id_users_id_fk FOREIGN KEY (owner_id) REFERENCES public.users(id) ON DELETE CASCADE;
 ALTER TABLE ONLY public.photos
     ADD CONSTRAINT photos_owner_id_users_id_fk FOREIGN KEY (owner_id) REFERENCES public.users(id) ON DELETE CASCADE;
+ALTER TABLE ONLY public.runs
+    ADD CONSTRAINT runs_owner_id_users_id_fk FOREIGN KEY (owner_id) REFERENCES public.users(id) ON DELETE CASCADE;
 ALTER TABLE ONLY public.sessions
     ADD CONSTRAINT sessions_user_id_users_id_fk FOREIGN KEY (user_id) REFERENCES public.users(id) ON DELETE CASCADE;
 ALTER TABLE ONLY public.shares
