@@ -2,14 +2,13 @@ import type { TipsReply } from '@swim/domain/api/replies';
 import { useEffect, useMemo, useState } from 'react';
 
 import { requestTips } from '@/lib/api/pro';
-import { accountValue } from '@/lib/storage/accountValue';
+import { keptTips } from '@/services/keptTips';
 import { useAccountState } from '@/store/hooks';
 
 import { type Attempt, useAttempt } from './useAttempt';
 import { useSession } from './useSession';
 
 interface Tips {
-  /** The last that came, kept on the phone so that they can be read offline. */
   latest?: TipsReply;
   refresh: Attempt<[]>;
 }
@@ -17,10 +16,7 @@ interface Tips {
 export function useTips(swimmerId: string): Tips {
   const { client, syncNow } = useSession();
   const userId = useAccountState((state) => state.account.id);
-  const kept = useMemo(
-    () => accountValue<TipsReply>(userId, `tips/${swimmerId}`),
-    [userId, swimmerId],
-  );
+  const kept = useMemo(() => keptTips(userId, swimmerId), [userId, swimmerId]);
   const [latest, setLatest] = useState<TipsReply>();
 
   useEffect(() => {

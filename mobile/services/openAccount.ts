@@ -7,6 +7,7 @@ import { deviceStorage } from '@/lib/storage/deviceStorage';
 import { openStore } from '@/store/openStore';
 import { syncProgressed } from '@/store/slices/sync';
 
+import { startTipsSweep } from './keptTips';
 import { startPush } from './push';
 import { startReminders } from './reminders';
 import { startSync } from './sync';
@@ -26,7 +27,7 @@ export async function openAccount({ token, user }: SignedIn): Promise<OpenAccoun
   });
   const context = { store, client };
   const sync = startSync(context);
-  const services = [sync, startReminders(context), startPush(context)];
+  const services = [sync, startReminders(context), startPush(context), startTipsSweep(context)];
   return {
     ...context,
     syncNow: sync.syncNow,

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 
@@ -55,6 +56,21 @@ test('tips come from the swimmer’s swims, and stay through a restart and a fai
   await press('Refresh');
   await screen.findByText('Needs connection — try later');
   expect(screen.getAllByTestId('tip')[0]).toHaveTextContent(/Mia.*From 3 swims/);
+});
+
+test('a deleted swimmer’s tips leave the phone', async () => {
+  const [mia, ...swims] = miaWith(74, 72, 70);
+  const { token, user } = await openApp([mia, ...swims], 'monthly');
+  const kept = () => AsyncStorage.getItem(`${user.id}/tips/${mia.record.id}`);
+  await openPage('Insights');
+  await press('Refresh');
+  await waitFor(async () => expect(await kept()).toContain('Mia'));
+
+  const now = new Date();
+  const record = { ...mia.record, updatedAt: now, deletedAt: now };
+  await api(token).post('/sync', { sentAt: now, changes: [{ ...mia, record, baseVersion: 1 }] });
+  await relaunch();
+  await waitFor(async () => expect(await kept()).toBeNull());
 });
 
 test('the eleventh request of a day names its cause', async () => {
