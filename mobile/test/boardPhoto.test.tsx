@@ -2,6 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 
+import { takePhoto } from '@/lib/device/photos';
+
 import { aMeet, anEvent, aSwimmer } from '../../test/records';
 import { setAirplaneMode } from './fakes/network';
 import { openApp, openTab, press } from './phone';
@@ -33,4 +35,10 @@ test('with the camera denied, the library is offered, and its photo outlasts no 
   expect(launchImageLibraryAsync).toHaveBeenCalledWith(
     expect.objectContaining({ preferredAssetRepresentationMode: 'compatible' }),
   );
+});
+
+test('refusing the storage that an old Android camera needs is a denial too', async () => {
+  Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  launchCameraAsync.mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+  expect(await takePhoto()).toBe('denied');
 });

@@ -27,7 +27,12 @@ function fileOf({ assets }: ImagePickerResult): PhotoFile | undefined {
 /** Opens the system's camera, whose zoom reaches a far scoreboard. Undefined when cancelled. */
 export async function takePhoto(): Promise<PhotoFile | 'denied' | undefined> {
   const { granted } = await Camera.requestCameraPermissionsAsync();
-  return granted ? fileOf(await launchCameraAsync(AS_JPEG)) : 'denied';
+  if (!granted) return 'denied';
+  return launchCameraAsync(AS_JPEG).then(fileOf, (error: { code?: string }) => {
+    // Android 9 and older also ask for storage at this point.
+    if (error.code === 'ERR_USER_REJECTED_PERMISSIONS') return 'denied' as const;
+    throw error;
+  });
 }
 
 export async function choosePhoto(): Promise<PhotoFile | undefined> {
