@@ -3,8 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { ActionButton } from '@/components/core/ActionButton';
 import { AppText } from '@/components/core/AppText';
 import { Page } from '@/components/core/Page';
-import { Tiles } from '@/components/core/Tiles';
 import { Offers } from '@/components/paywall/Offers';
+import { PaymentSwitch } from '@/components/paywall/PaymentSwitch';
 import { PlanComparison } from '@/components/paywall/PlanComparison';
 import { PlanStatus } from '@/components/paywall/PlanStatus';
 import { useBack } from '@/hooks/useBack';
@@ -12,12 +12,6 @@ import { usePurchase } from '@/hooks/usePurchase';
 import { useTier } from '@/hooks/useTier';
 import type { SimulatedPayment } from '@/services/billing/localBilling';
 import { useAccountState } from '@/store/hooks';
-
-const PAYMENTS = [
-  { value: 'success', label: 'Succeeds' },
-  { value: 'cancel', label: 'Cancels' },
-  { value: 'failure', label: 'Fails' },
-] as const;
 
 export function PaywallScreen(): ReactElement {
   const isFree = useTier() === 'free';
@@ -43,7 +37,7 @@ export function PaywallScreen(): ReactElement {
         busy={purchasing.pending === 'restore'}
         onPress={() => purchasing.run('restore')}
       />
-      <Tiles label="Simulated payment" choices={PAYMENTS} value={payment} onChange={setPayment} />
+      <PaymentSwitch value={payment} onChange={setPayment} />
     </Page>
   );
 }

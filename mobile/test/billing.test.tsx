@@ -37,6 +37,7 @@ test('check 2: a third swimmer on Free opens the Paywall, and none is created', 
 
 test('a cancelled, failed or offline purchase changes nothing, and the next one counts', async () => {
   const { token, user } = await openPaywall();
+  await press('Simulated payment');
   await choose('Cancels');
   await press('Monthly');
   await screen.findByText(/Purchase cancelled/);
