@@ -1,4 +1,4 @@
-import { isSameDay } from 'date-fns';
+import { differenceInHours, isSameDay } from 'date-fns';
 
 import { eventKey } from './events';
 import type { Meet, MeetEvent } from './records/meet';
@@ -26,6 +26,14 @@ export function replaceResult<T extends Result>(existing: Swim, incoming: T): T 
   );
   if (fitting.length === 0 || eventKey(existing) !== eventKey(incoming)) return replaced;
   return { ...replaced, splits: [...fitting, { distance, cumulativeMs: totalMs }] };
+}
+
+/** No meet runs this late or early, so a watch still set to such an entry was only left that way. */
+const LEFT_OVER_HOURS = 12;
+
+export function isLeftOver(entry: MeetEvent, swim: Result): boolean {
+  const hours = Math.abs(differenceInHours(entry.startAt, swim.swamAt));
+  return swim.source === 'stopwatch' && hours >= LEFT_OVER_HOURS;
 }
 
 /** The entry that a meet swim belongs to: the same swimmer, event and day, and nearest in time. */

@@ -7,7 +7,7 @@ import type { Problems } from '@swim/domain/records/fields';
 import type { Swim } from '@swim/domain/records/swim';
 import { resultOf } from '@swim/domain/results';
 import { type Draft, draftProblems } from '@swim/domain/review/draft';
-import { resume } from '@swim/domain/stopwatch/race';
+import { resumeFromDraft } from '@swim/domain/review/resume';
 import { useMemo } from 'react';
 
 import { saveDraft, stepRace } from '@/store/captureFlow';
@@ -54,7 +54,7 @@ export function useReview(draft: Draft): Review {
     }
   });
   const resumeWatch = (): void => {
-    dispatch(stepRace(resume));
+    dispatch(stepRace((race) => resumeFromDraft(race, draft)));
     dispatch(draftChanged(undefined));
     navigation.dispatch(StackActions.replace('Watch'));
   };

@@ -13,6 +13,7 @@ import {
 } from './draft';
 import { draftFromTyped } from './manual';
 import { lapNotes } from './notes';
+import { resumeFromDraft } from './resume';
 
 const setup = {
   swimmerId: 'mia-00001',
@@ -109,4 +110,15 @@ test('an official time takes the place of the hand time, with the splits that fi
   expect(walls(replaced)).toEqual([25, 50, 75, 100]);
   expect(draftProblems(replaced)).toEqual({});
   expect(walls(replaceResult(hand, official(48_000)))).toEqual([25, 50, 100]);
+});
+
+test('resuming takes back only a tap that would still finish the race', () => {
+  const taps = [15_000, 16_000, 32_000, 49_000];
+  const race = { setup, taps, stoppedBy: 'lastWall' } as const;
+  const draft = draftFromRace(race, 'swim-0001');
+  const resumed = (corrected) => resumeFromDraft(race, corrected);
+  expect(resumed(draft)).toMatchObject({ taps: taps.slice(0, 3), stoppedBy: undefined });
+  expect(resumed(removeSplit(draft, 50)).taps).toEqual([15_000, 32_000, 49_000]);
+  const longer = resumed(changeEvent(draft, { ...setup, distance: 200 }));
+  expect(longer).toMatchObject({ setup: { distance: 200 }, taps });
 });

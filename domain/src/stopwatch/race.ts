@@ -48,9 +48,9 @@ export function stopOvertime(race: Race): Race {
   return race.taps.length > 0 ? { ...race, stoppedBy: 'overtime' } : race;
 }
 
-/** Takes back the finish. The clock never stopped; a held tap stays as a split. */
+/** Takes back the finish. The clock never stopped, and every tap before the last wall stays. */
 export function resume(race: Race): Race {
-  const taps = race.stoppedBy === 'lastWall' ? race.taps.slice(0, -1) : race.taps;
+  const taps = race.taps.slice(0, tapWalls(race.setup).length - 1);
   return { ...race, taps, stoppedBy: undefined };
 }
 

@@ -4,7 +4,8 @@ import { type ReactElement, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { localDay, moveToDay } from '@/lib/dates';
-import { useAccountState } from '@/store/hooks';
+import { correctDraft } from '@/store/captureFlow';
+import { useAccountDispatch, useAccountState } from '@/store/hooks';
 import { selectSquad, selectSwimmers } from '@/store/selectors/swimmers';
 
 import { ContextTiles } from '../capture/ContextTiles';
@@ -17,11 +18,11 @@ import { SwimmerDropdown } from '../swimmers/SwimmerDropdown';
 
 interface Props {
   draft: Draft;
-  onChange: (draft: Draft) => void;
   onClose: () => void;
 }
 
-export function DetailsSheet({ draft, onChange, onClose }: Props): ReactElement {
+export function DetailsSheet({ draft, onClose }: Props): ReactElement {
+  const dispatch = useAccountDispatch();
   const squad = useAccountState(selectSquad);
   const swimmers = useAccountState(selectSwimmers).filter(
     (swimmer) => swimmer.id === draft.swimmerId || squad.includes(swimmer),
@@ -35,22 +36,20 @@ export function DetailsSheet({ draft, onChange, onClose }: Props): ReactElement 
   };
   const [details, setDetails] = useState(initial);
   const change = (part: Partial<typeof details>): void => setDetails({ ...details, ...part });
+  const unsaved = !shallowEqual(details, initial);
   const problem = changeEventProblem(draft, details);
 
   const apply = (): void => {
     const { swimmerId, context, swamAt } = details;
     const sameRace = swimmerId === draft.swimmerId && context === 'meet';
     const meetEventId = sameRace ? draft.meetEventId : undefined;
-    onChange(changeEvent({ ...draft, swimmerId, context, swamAt, meetEventId }, details));
+    const corrected = changeEvent({ ...draft, swimmerId, context, swamAt, meetEventId }, details);
+    if (unsaved) dispatch(correctDraft(corrected));
     onClose();
   };
 
   return (
-    <FormSheet
-      title="Correct the details"
-      unsaved={!shallowEqual(details, initial)}
-      onClose={onClose}
-    >
+    <FormSheet title="Correct the details" unsaved={unsaved} onClose={onClose}>
       <SwimmerDropdown
         swimmers={swimmers}
         value={details.swimmerId}

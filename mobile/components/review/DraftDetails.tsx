@@ -37,9 +37,7 @@ export function DraftDetails({ draft, onChange }: Props): ReactElement {
         value={draft.disqualified ?? false}
         onChange={(disqualified) => onChange({ ...draft, disqualified })}
       />
-      {correcting && (
-        <DetailsSheet draft={draft} onChange={onChange} onClose={() => setCorrecting(false)} />
-      )}
+      {correcting && <DetailsSheet draft={draft} onClose={() => setCorrecting(false)} />}
     </>
   );
 }

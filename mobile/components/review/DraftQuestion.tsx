@@ -6,7 +6,8 @@ import { allWalls, tapWalls } from '@swim/domain/stopwatch/setup';
 import { formatTime } from '@swim/domain/time/format';
 import type { ReactElement } from 'react';
 
-import { useAccountState } from '@/store/hooks';
+import { correctDraft } from '@/store/captureFlow';
+import { useAccountDispatch, useAccountState } from '@/store/hooks';
 
 import { ActionButton } from '../core/ActionButton';
 import { Notice } from '../core/Notice';
@@ -20,6 +21,7 @@ interface Props {
 
 /** The one thing that Review needs to ask about the swim just now, if any. */
 export function DraftQuestion({ draft, earlier, onChange }: Props): ReactElement | null {
+  const dispatch = useAccountDispatch();
   const tapAt = useAccountState((state) => state.capture.race?.setup.tapAt);
   const answer = (label: string, next: () => Draft, look?: 'outline'): ReactElement => (
     <ActionButton compact look={look} label={label} onPress={() => onChange(next())} />
@@ -68,8 +70,14 @@ export function DraftQuestion({ draft, earlier, onChange }: Props): ReactElement
       body="It is kept in the history with its splits."
     >
       {answer(`Finished the ${draft.distance}`, finished, 'outline')}
-      {!eventProblem(shorter) &&
-        answer(`It was a ${raceName(shorter)}`, () => changeEvent(draft, shorter), 'outline')}
+      {!eventProblem(shorter) && (
+        <ActionButton
+          compact
+          look="outline"
+          label={`It was a ${raceName(shorter)}`}
+          onPress={() => dispatch(correctDraft(changeEvent(draft, shorter)))}
+        />
+      )}
     </Notice>
   );
 }
