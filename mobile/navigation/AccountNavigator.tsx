@@ -7,6 +7,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactElement, useState } from 'react';
 
+import { BounceShield } from '@/components/core/BounceShield';
 import { ReminderAlert } from '@/components/meets/ReminderAlert';
 import type { StackRoutes, TabRoutes } from '@/lib/routes';
 import { useAccountStore } from '@/store/hooks';
@@ -67,6 +68,7 @@ export function AccountNavigator({ firstTab }: { firstTab: keyof TabRoutes }): R
         ))}
       </Navigator>
       {route !== undefined && <ReminderAlert route={route} />}
+      <BounceShield />
     </NavigationContainer>
   );
 }

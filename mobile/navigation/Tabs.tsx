@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BounceShield } from '@/components/capture/BounceShield';
 import { Icon, type IconName } from '@/components/core/Icon';
 import { buzz } from '@/lib/device/haptics';
 import type { TabRoutes } from '@/lib/routes';
@@ -31,33 +30,30 @@ const BAR_HEIGHT = 64;
 export function Tabs(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
-    <>
-      <Navigator
-        screenLayout={({ children }) => <TabScene>{children}</TabScene>}
-        screenListeners={{ tabPress: () => buzz('select') }}
-        screenOptions={({ route }) => ({
-          headerShown: false,
-          tabBarButtonTestID: `tab-${route.name.toLowerCase()}`,
-          tabBarAccessibilityLabel: route.name,
-          tabBarActiveTintColor: palette.text,
-          tabBarInactiveTintColor: palette.quiet,
-          tabBarAllowFontScaling: false,
-          tabBarLabelPosition: 'below-icon',
-          tabBarLabelStyle: styles.label,
-          tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
-          tabBarIcon: ({ focused }) => (
-            <Icon name={ICONS[route.name]} size={22} tint={focused ? 'text' : 'quiet'} />
-          ),
-        })}
-      >
-        <Screen name="Capture" component={CaptureScreen} />
-        <Screen name="Meets" component={MeetsStack} />
-        <Screen name="Progress" component={ProgressScreen} />
-        <Screen name="Swimmers" component={SwimmersScreen} />
-        <Screen name="Settings" component={SettingsScreen} />
-      </Navigator>
-      <BounceShield />
-    </>
+    <Navigator
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenListeners={{ tabPress: () => buzz('select') }}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        tabBarButtonTestID: `tab-${route.name.toLowerCase()}`,
+        tabBarAccessibilityLabel: route.name,
+        tabBarActiveTintColor: palette.text,
+        tabBarInactiveTintColor: palette.quiet,
+        tabBarAllowFontScaling: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
+        tabBarIcon: ({ focused }) => (
+          <Icon name={ICONS[route.name]} size={22} tint={focused ? 'text' : 'quiet'} />
+        ),
+      })}
+    >
+      <Screen name="Capture" component={CaptureScreen} />
+      <Screen name="Meets" component={MeetsStack} />
+      <Screen name="Progress" component={ProgressScreen} />
+      <Screen name="Swimmers" component={SwimmersScreen} />
+      <Screen name="Settings" component={SettingsScreen} />
+    </Navigator>
   );
 }
 

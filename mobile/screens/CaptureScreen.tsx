@@ -5,31 +5,23 @@ import type { ScrollView } from 'react-native';
 import { JustSaved } from '@/components/capture/JustSaved';
 import { SetupFields } from '@/components/capture/SetupFields';
 import { StorageNotice } from '@/components/capture/StorageNotice';
+import { TapTiles } from '@/components/capture/TapTiles';
 import { ActionButton } from '@/components/core/ActionButton';
 import { EmptyState } from '@/components/core/EmptyState';
 import { Page } from '@/components/core/Page';
 import { Stack } from '@/components/core/Stack';
-import { Tiles } from '@/components/core/Tiles';
 import { UpNextCard } from '@/components/meets/UpNextCard';
 import { LimitNotice } from '@/components/swimmers/LimitNotice';
 import { SyncNotice } from '@/components/sync/SyncNotice';
 import { useArm } from '@/hooks/useArm';
 import { useSwimmerLimit } from '@/hooks/useSwimmerLimit';
 import type { RouteProps } from '@/lib/routes';
-import { useAccountDispatch, useAccountState } from '@/store/hooks';
+import { useAccountState } from '@/store/hooks';
 import { selectSetup } from '@/store/selectors/capture';
 import { selectRecord } from '@/store/selectors/records';
-import { setupChanged } from '@/store/slices/capture';
-
-const TAP_CHOICES = [
-  { value: 'length', label: 'Every length' },
-  { value: 'fifty', label: 'Every 50' },
-  { value: 'finish', label: 'Finish only' },
-] as const;
 
 export function CaptureScreen({ route }: RouteProps<'Capture'>): ReactElement {
   const navigation = useNavigation();
-  const dispatch = useAccountDispatch();
   const arm = useArm();
   const { exceeded } = useSwimmerLimit();
   const setup = useAccountState((state) => (exceeded ? undefined : selectSetup(state)));
@@ -72,12 +64,7 @@ export function CaptureScreen({ route }: RouteProps<'Capture'>): ReactElement {
       {exceeded ? <LimitNotice withLink /> : <UpNextCard />}
       {setup && (
         <SetupFields setup={setup}>
-          <Tiles
-            label="Tap at"
-            choices={TAP_CHOICES}
-            value={setup.tapAt}
-            onChange={(tapAt) => dispatch(setupChanged({ tapAt }))}
-          />
+          <TapTiles setup={setup} />
         </SetupFields>
       )}
       {!setup && !exceeded && (

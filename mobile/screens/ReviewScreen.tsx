@@ -20,6 +20,7 @@ import { useReview } from '@/hooks/useReview';
 import { useAccountState, useAccountStore } from '@/store/hooks';
 import { selectBest } from '@/store/selectors/capture';
 import { selectRecord } from '@/store/selectors/records';
+import { captureEnded } from '@/store/slices/capture';
 
 const SPLITS_AT_A_GLANCE = 4;
 
@@ -40,6 +41,7 @@ function DraftReview({ draft }: { draft: Draft }): ReactElement {
 
   const close = (): void => (unchanged ? discard() : setDiscarding(true));
   useLeaveGuard(() => {
+    if (unchanged) store.dispatch(captureEnded());
     const unsaved = store.getState().capture.draft !== undefined;
     if (unsaved) setDiscarding(true);
     return unsaved;
@@ -65,9 +67,9 @@ function DraftReview({ draft }: { draft: Draft }): ReactElement {
           </ProblemText>
           <Stack across="top" gap={8}>
             {resumeWatch && (
-              <ActionButton look="outline" grow={1} label="Resume watch" onPress={resumeWatch} />
+              <ActionButton look="outline" grow={1.1} label="Resume watch" onPress={resumeWatch} />
             )}
-            <ActionButton grow={1.1} label="Save swim" busy={save.busy} onPress={trySave} />
+            <ActionButton grow={1} label="Save swim" busy={save.busy} onPress={trySave} />
           </Stack>
         </>
       }

@@ -2,7 +2,6 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { aMeet, anEvent, aSwim, aSwimmer, splitsEvery } from '../../test/records';
 import { api, newAccount } from '../../test/server';
-import { confirmInSheet } from './confirmInSheet';
 import { moveApp } from './fakes/appState';
 import { system, tapNotification } from './fakes/notifications';
 import { choose, openApp, openTab, press, type } from './phone';
@@ -70,7 +69,7 @@ test('a changed course refiles the results, and a deleted meet keeps them', asyn
   await press('Save meet');
   await press(/Edit meet/);
   await press('Delete meet');
-  await confirmInSheet('Delete');
+  await press('Delete');
   await screen.findByText('No meets yet');
   await expectSynced(token, 'meet', []);
   await expectSynced(token, 'swim', [{ totalMs: 34_900, course: 'SCY' }]);

@@ -5,7 +5,6 @@ import { Platform } from 'react-native';
 import { App } from '@/App';
 
 import { aMeet, anEvent, aSwimmer } from '../../test/records';
-import { confirmInSheet } from './confirmInSheet';
 import { moveApp } from './fakes/appState';
 import { setAirplaneMode } from './fakes/network';
 import { deliverDue, system, tapNotification } from './fakes/notifications';
@@ -136,7 +135,7 @@ test('moving a day, undoing it, editing and deleting each reschedule', async () 
   await press('Undo move');
   await press(/Starts 14:05/);
   await press('Delete event');
-  await confirmInSheet('Delete');
+  await press('Delete');
   await expectReminders();
 });
 

@@ -24,7 +24,7 @@ export function EventFields({ event, onChange, fixedCourse, distanceAside }: Pro
       <Stack across="top" gap={8}>
         <Dropdown
           label="Stroke"
-          grow={7}
+          grow={2.1}
           choices={STROKE_CHOICES}
           value={event.stroke}
           onChange={(stroke) => onChange(switchEvent(event, { stroke }))}
@@ -32,7 +32,7 @@ export function EventFields({ event, onChange, fixedCourse, distanceAside }: Pro
         {!fixedCourse && (
           <Dropdown
             label="Course"
-            grow={4}
+            grow={1}
             choices={COURSE_CHOICES}
             value={event.course}
             onChange={(course) => onChange(switchEvent(event, { course }))}

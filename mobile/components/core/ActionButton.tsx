@@ -4,6 +4,7 @@ import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 import { measure, palette, radius, type Tint } from '@/theme';
 
 import { AppText } from './AppText';
+import { shielded } from './BounceShield';
 import { Icon, type IconName } from './Icon';
 
 interface Props {
@@ -42,10 +43,11 @@ export function ActionButton(props: Props): ReactElement {
       aria-busy={busy}
       testID={props.testID}
       disabled={disabled || busy}
-      onPress={onPress}
+      onPress={shielded(onPress)}
       style={({ pressed }) => [
         styles.button,
         compact && styles.compact,
+        compact && !grow && styles.roomy,
         props.tall && styles.tall,
         { backgroundColor: palette[fill], borderColor: palette[border], flex: grow },
         pressed && styles.pressed,
@@ -57,7 +59,12 @@ export function ActionButton(props: Props): ReactElement {
       ) : (
         icon && <Icon name={icon} size={18} tint={text} />
       )}
-      <AppText look={compact ? 'strong' : 'card'} tint={text} align="center">
+      <AppText
+        look={compact ? 'strong' : 'card'}
+        tint={text}
+        align="center"
+        maxFontSizeMultiplier={grow ? 1.3 : 1.6}
+      >
         {label}
       </AppText>
     </Pressable>
@@ -76,7 +83,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.button,
   },
-  compact: { minHeight: measure.target, paddingHorizontal: 18, borderRadius: radius.round },
+  compact: { minHeight: measure.target, borderRadius: radius.round },
+  roomy: { paddingHorizontal: 18 },
   tall: { minHeight: 76 },
   pressed: { opacity: 0.7 },
   disabled: { opacity: 0.4 },

@@ -10,11 +10,14 @@ interface Props extends TextProps {
   align?: 'center' | 'right';
 }
 
-/** Type that is large already grows less with the system's font size, so that it still fits. */
+/** Type that is large or wide already grows less with the system's font size, so that it fits. */
 const MOST_GROWTH: Partial<Record<Lettering, number>> = {
   hugeFigure: 1,
   largeFigure: 1.3,
-  title: 1.4,
+  title: 1.2,
+  section: 1.5,
+  label: 1.5,
+  detail: 1.6,
 };
 
 export function AppText({ look = 'body', tint, align, style, ...rest }: Props): ReactElement {

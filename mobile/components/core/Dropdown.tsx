@@ -47,6 +47,7 @@ export function Dropdown<Value extends string>(props: Props<Value>): ReactElemen
       }}
       labelProps={{ numberOfLines: 1, maxFontSizeMultiplier: 1.4 }}
       style={styles.box}
+      arrowIconContainerStyle={styles.arrow}
       textStyle={styles.text}
       dropDownContainerStyle={styles.list}
       ArrowDownIconComponent={OpenIcon}
@@ -89,7 +90,8 @@ export function Dropdown<Value extends string>(props: Props<Value>): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  box: controlStyle,
+  box: { ...controlStyle, paddingRight: 8 },
+  arrow: { marginLeft: 0 },
   text: { ...lettering.card, fontSize: 16, color: palette.text },
   list: { ...controlStyle, paddingHorizontal: 0, position: 'relative', top: 0, borderTopWidth: 0 },
   item: {

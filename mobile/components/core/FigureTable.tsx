@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FIGURE_WIDTH, lettering, measure, palette } from '@/theme';
 
 import { AppText } from './AppText';
+import { shielded } from './BounceShield';
 import { ProblemText } from './ProblemText';
 import { RowCard } from './RowCard';
 
@@ -93,7 +94,7 @@ export function FigureTable({ headings, rows }: Props): ReactElement {
             key={index}
             role="button"
             aria-label={editLabel(row)}
-            onPress={row.onEdit}
+            onPress={shielded(row.onEdit)}
             style={({ pressed }) => [styles.row, inset, pressed && styles.pressed]}
           >
             {body(row)}

@@ -7,8 +7,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { measure, palette, radius } from '@/theme';
 
 import { AppText } from './AppText';
-import { ConfirmDialog } from './ConfirmDialog';
-import { CoverContext } from './CoverContext';
+import { BounceShield } from './BounceShield';
+import { type Confirmation, ConfirmCard } from './ConfirmCard';
+import { DialogHost } from './ConfirmDialog';
 import { RoundButton } from './RoundButton';
 import { Stack } from './Stack';
 
@@ -26,23 +27,34 @@ interface Props {
  */
 export function FormSheet({ title, children, onClose, unsaved }: Props): ReactElement {
   const insets = useSafeAreaInsets();
-  const [asking, setAsking] = useState(false);
-  const [covered, setCovered] = useState(false);
+  const [dialog, setDialog] = useState<Confirmation>();
   const close = (): void => {
     Keyboard.dismiss();
-    if (unsaved) setAsking(true);
-    else onClose();
+    if (!unsaved) return onClose();
+    setDialog({
+      title: 'Discard your changes?',
+      body: 'What you entered has not been saved.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      onConfirm: onClose,
+      onCancel: () => setDialog(undefined),
+    });
   };
   return (
     <Modal
       transparent
       statusBarTranslucent
-      aria-label={title}
-      aria-hidden={covered}
-      onRequestClose={close}
+      aria-label={dialog?.title ?? title}
+      onRequestClose={dialog?.onCancel ?? close}
     >
-      <CoverContext value={setCovered}>
-        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <DialogHost value={setDialog}>
+        {/* A browser needs `inert` as well, to keep the keyboard's focus out of a covered form. */}
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={styles.scrim}
+          aria-hidden={dialog !== undefined}
+          {...{ inert: dialog !== undefined }}
+        >
           <GestureHandlerRootView style={styles.column}>
             <Pressable aria-hidden tabIndex={-1} onPress={close} style={StyleSheet.absoluteFill} />
             <Sheet
@@ -52,6 +64,8 @@ export function FormSheet({ title, children, onClose, unsaved }: Props): ReactEl
               topInset={insets.top + measure.gutter}
               animationConfigs={{ duration: 180 }}
               enableContentPanningGesture={false}
+              // Room for overdrag would let a browser scroll the whole sheet out of its frame.
+              overDragResistanceFactor={0}
               handleComponent={null}
               backgroundComponent={null}
               style={styles.sheet}
@@ -70,17 +84,9 @@ export function FormSheet({ title, children, onClose, unsaved }: Props): ReactEl
             </Sheet>
           </GestureHandlerRootView>
         </KeyboardAvoidingView>
-        {asking && (
-          <ConfirmDialog
-            title="Discard your changes?"
-            body="What you entered has not been saved."
-            confirmLabel="Discard"
-            cancelLabel="Keep editing"
-            onConfirm={onClose}
-            onCancel={() => setAsking(false)}
-          />
-        )}
-      </CoverContext>
+      </DialogHost>
+      {dialog && <ConfirmCard {...dialog} />}
+      <BounceShield />
     </Modal>
   );
 }

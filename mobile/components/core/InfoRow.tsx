@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { palette, type Tint } from '@/theme';
 
 import { AppText } from './AppText';
+import { shielded } from './BounceShield';
 import { Icon } from './Icon';
 import { Stack } from './Stack';
 
@@ -41,7 +42,7 @@ export function InfoRow(props: Props): ReactElement {
     <Pressable
       role="button"
       testID={testID}
-      onPress={onPress}
+      onPress={shielded(onPress)}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       {content}

@@ -3,6 +3,7 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import { measure, palette, radius } from '@/theme';
 
+import { shielded } from './BounceShield';
 import { Icon, type IconName } from './Icon';
 
 export interface RoundAction {
@@ -16,7 +17,7 @@ export function RoundButton({ icon, label, onPress }: RoundAction): ReactElement
     <Pressable
       role="button"
       aria-label={label}
-      onPress={onPress}
+      onPress={shielded(onPress)}
       style={({ pressed }) => [styles.button, pressed && styles.pressed]}
     >
       <Icon name={icon} />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { measure, palette, radius } from '@/theme';
 
@@ -18,12 +18,11 @@ interface Props<Value> extends LabelProps {
   figures?: boolean;
 }
 
-const MOST_IN_A_ROW = 5;
-
 /** A short choice as equal tiles; the chosen one is inverted. */
 export function Tiles<Value>(props: Props<Value>): ReactElement {
   const { choices, value, onChange, figures, ...label } = props;
-  const perRow = Math.ceil(choices.length / Math.ceil(choices.length / MOST_IN_A_ROW));
+  const mostInARow = useWindowDimensions().fontScale > 1 ? 4 : 5;
+  const perRow = Math.ceil(choices.length / Math.ceil(choices.length / mostInARow));
   return (
     <Labelled {...label}>
       <View role="radiogroup" aria-label={label.label} style={styles.tiles}>
@@ -46,7 +45,7 @@ export function Tiles<Value>(props: Props<Value>): ReactElement {
                   look={figures ? 'figure' : 'strong'}
                   tint={chosen ? 'onFeature' : 'text'}
                   align="center"
-                  maxFontSizeMultiplier={1.4}
+                  maxFontSizeMultiplier={1.35}
                 >
                   {choice.label}
                 </AppText>

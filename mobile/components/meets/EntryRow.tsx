@@ -35,7 +35,7 @@ export function EntryRow({ call, now, onPress }: Props): ReactElement {
       <InfoRow
         testID="meet-event"
         title={callTitle(call)}
-        details={[outcome?.text ?? plan]}
+        details={[outcome?.text ?? plan, result?.source === 'stopwatch' && 'Hand time']}
         leading={<Stamp label="Call" figure={clock(entry.callingRoomAt)} urgent={stage === 'go'} />}
         trailing={outcome?.wasBest ? <Tag best>PB</Tag> : undefined}
         onPress={onPress}

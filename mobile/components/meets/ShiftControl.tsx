@@ -43,7 +43,11 @@ export function ShiftControl({ meetId, day, movable }: Props): ReactElement | nu
             accessibilityHint={`Moves the day’s unswum events ${inWords(minutes)}`}
             disabled={!movable}
             onPress={() => move(day, minutes)}
-            style={({ pressed }) => [styles.step, (pressed || !movable) && styles.pressed]}
+            style={({ pressed }) => [
+              styles.step,
+              pressed && styles.pressed,
+              !movable && styles.disabled,
+            ]}
           >
             <AppText look="figure" align="center" maxFontSizeMultiplier={1.3}>
               {signed(minutes)}
@@ -82,5 +86,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.tile,
     backgroundColor: palette.card,
   },
+  disabled: { opacity: 0.4 },
   pressed: { backgroundColor: palette.inset },
 });

@@ -13,6 +13,7 @@ import { AppText } from '../core/AppText';
 import { Icon } from '../core/Icon';
 import { RowCard } from '../core/RowCard';
 import { Stack } from '../core/Stack';
+import { Tag } from '../core/Tag';
 
 /** The squad's next race; a tap prefills the watch with it. Draws nothing when there is none. */
 export function UpNextCard(): ReactElement | null {
@@ -21,6 +22,7 @@ export function UpNextCard(): ReactElement | null {
   const silent = useAccountState(
     ({ reminders: { failure, permission = 'granted' } }) => !!failure || permission !== 'granted',
   );
+  const chosen = useAccountState((state) => state.capture.setup.meetEventId === call?.entry.id);
   const { timeEntry } = useCaptureLinks();
   if (!call) return null;
 
@@ -49,7 +51,7 @@ export function UpNextCard(): ReactElement | null {
             </AppText>
           )}
         </Stack>
-        <Icon name="arrow-right" size={18} />
+        {chosen ? <Tag>Set</Tag> : <Icon name="arrow-right" size={18} />}
       </Pressable>
     </RowCard>
   );

@@ -78,7 +78,7 @@ export function WatchFace({ race, overtime, onOvertime }: Props): ReactElement {
             .join(' · ')}
         </AppText>
         <AppText look="card" tint="onFeature" style={styles.note} {...fixedSize}>
-          {anchor && [cue.note, projected].filter(Boolean).join(' · ')}
+          {anchor && !overtime && [cue.note, projected].filter(Boolean).join(' · ')}
         </AppText>
       </Stack>
       <LastSplit event={setup} lap={lap} best={best} />
