@@ -1,6 +1,7 @@
 import { COURSES, POOLS, STROKE_NAMES, STROKES, type SwimEvent } from '@swim/domain/events';
 import { switchEvent } from '@swim/domain/stopwatch/setup';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Dropdown } from '../core/Dropdown';
 import { Stack } from '../core/Stack';
@@ -19,12 +20,14 @@ const STROKE_CHOICES = STROKES.map((value) => ({ value, label: STROKE_NAMES[valu
 const COURSE_CHOICES = COURSES.map((value) => ({ value, label: value, detail: POOLS[value].name }));
 
 export function EventFields({ event, onChange, fixedCourse, distanceAside }: Props): ReactElement {
+  // With large text, sharing a row would cut SCM and SCY to the same letter.
+  const sideBySide = useWindowDimensions().fontScale <= 1;
   return (
     <>
-      <Stack across="top" gap={8}>
+      <Stack across={sideBySide ? 'top' : undefined} gap={8}>
         <Dropdown
           label="Stroke"
-          grow={2.1}
+          grow={sideBySide ? 2.1 : undefined}
           choices={STROKE_CHOICES}
           value={event.stroke}
           onChange={(stroke) => onChange(switchEvent(event, { stroke }))}
@@ -32,7 +35,7 @@ export function EventFields({ event, onChange, fixedCourse, distanceAside }: Pro
         {!fixedCourse && (
           <Dropdown
             label="Course"
-            grow={1}
+            grow={sideBySide ? 1 : undefined}
             choices={COURSE_CHOICES}
             value={event.course}
             onChange={(course) => onChange(switchEvent(event, { course }))}

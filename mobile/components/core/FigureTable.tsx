@@ -81,7 +81,7 @@ export function FigureTable({ headings, rows }: Props): ReactElement {
             key={column}
             look="label"
             align={column > 0 ? 'right' : undefined}
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={1}
             style={[styles.heading, widths[column - 1] ?? styles.label]}
           >
             {heading}

@@ -21,7 +21,7 @@ export function TextField(props: Props): ReactElement {
       <TextInput
         aria-label={label}
         placeholderTextColor={palette.quiet}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={1.6}
         style={[styles.input, figures && styles.figures, !!problem && styles.wrong, style]}
         {...input}
       />
