@@ -93,6 +93,7 @@ for (const viewport of [
       await look('reminder');
       await press(page, 'Open reminder');
       await look('prefilled');
+      expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(viewport.width);
       await choose(page, 'Every 50');
       await skipTo(page, '09:36');
       await startWatch(page);

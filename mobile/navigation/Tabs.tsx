@@ -59,6 +59,8 @@ export function Tabs(): ReactElement {
 
 const styles = StyleSheet.create({
   bar: {
+    // The outer labels' boxes overhang a narrow screen, which a browser would then let slide.
+    overflow: 'hidden',
     paddingTop: 4,
     backgroundColor: palette.card,
     borderTopColor: palette.cardBorder,

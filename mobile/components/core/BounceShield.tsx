@@ -45,9 +45,14 @@ export function BounceShield(): ReactElement | null {
   if (!covered) return null;
   // Measured from the middle, since on a wide screen the app is a centred column.
   const place = { top: covered.y - REACH, marginLeft: covered.x - width / 2 - REACH };
-  return <View collapsable={false} style={[styles.shield, place]} />;
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.window]}>
+      <View collapsable={false} style={[styles.shield, place]} />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
+  window: { overflow: 'hidden', pointerEvents: 'box-none' },
   shield: { position: 'absolute', left: '50%', width: 2 * REACH, height: 2 * REACH },
 });

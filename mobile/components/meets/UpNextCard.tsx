@@ -13,7 +13,6 @@ import { AppText } from '../core/AppText';
 import { Icon } from '../core/Icon';
 import { RowCard } from '../core/RowCard';
 import { Stack } from '../core/Stack';
-import { Tag } from '../core/Tag';
 
 /** The squad's next race; a tap prefills the watch with it. Draws nothing when there is none. */
 export function UpNextCard(): ReactElement | null {
@@ -51,7 +50,7 @@ export function UpNextCard(): ReactElement | null {
             </AppText>
           )}
         </Stack>
-        {chosen ? <Tag>Set</Tag> : <Icon name="arrow-right" size={18} />}
+        <Icon name={chosen ? 'check-circle' : 'arrow-right'} size={18} />
       </Pressable>
     </RowCard>
   );
