@@ -15,6 +15,7 @@ import { RowCard } from '../core/RowCard';
 import { Tiles } from '../core/Tiles';
 import { ProOnly } from '../paywall/ProOnly';
 import { DiscardRows } from './DiscardRows';
+import { LinkTally } from './LinkTally';
 import { PhotoStep } from './PhotoStep';
 import { RowsStep } from './RowsStep';
 import { SavedRow } from './SavedRow';
@@ -54,6 +55,7 @@ export function ImportPage({ race }: { race: PhotographedRace }): ReactElement {
   const footer = rows ? (
     <>
       <ProblemText>{confirm.problem}</ProblemText>
+      {!confirm.problem && <LinkTally board={board} />}
       <ActionButton label="Confirm" busy={confirm.busy} onPress={confirm.run} />
     </>
   ) : (

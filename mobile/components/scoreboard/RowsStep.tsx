@@ -23,8 +23,8 @@ export function RowsStep({ rows, board }: { rows: TypedRow[]; board: BoardImport
         />
       ) : (
         <AppText tint="quiet">
-          {countOf(rows.length, 'row')}. Only those linked to a swimmer are saved, so check them
-          against the {board.kind === 'results' ? 'board' : 'sheet'}.
+          {countOf(rows.length, 'row')}. Only linked rows are saved, so check those against the{' '}
+          {board.kind === 'results' ? 'board' : 'sheet'}.
         </AppText>
       )}
       {rows.map((row, index) => (
