@@ -37,6 +37,12 @@ export function SignInScreen({ onSignedIn, renewal }: Props): ReactElement {
         )
       }
     >
+      {/* First, and in place of the welcome, or a small screen would hide it. */}
+      {outage && (
+        <Notice urgent icon="wifi-off" title={outage.title} body={outage.cause}>
+          <ActionButton compact look="outline" label="Retry" onPress={outage.retry} />
+        </Notice>
+      )}
       {sent ? (
         <>
           <AppText tint="quiet">
@@ -73,7 +79,7 @@ export function SignInScreen({ onSignedIn, renewal }: Props): ReactElement {
               Your swims are safe on this phone, and will sync once you sign in to the same account.
             </AppText>
           ) : (
-            <Welcome />
+            !outage && <Welcome />
           )}
           <TextField
             key="email"
@@ -90,11 +96,6 @@ export function SignInScreen({ onSignedIn, renewal }: Props): ReactElement {
           />
           <SocialSignIn onSignedIn={onSignedIn} />
         </>
-      )}
-      {outage && (
-        <Notice urgent icon="wifi-off" title={outage.title} body={outage.cause}>
-          <ActionButton compact look="outline" label="Retry" onPress={outage.retry} />
-        </Notice>
       )}
     </Page>
   );
