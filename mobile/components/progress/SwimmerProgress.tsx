@@ -27,6 +27,8 @@ interface Props {
 
 /** Past this, a name would push the chart off a small screen; the picker still shows it. */
 const LONGEST_NAME_IN_TITLE = 12;
+/** Past this, a name would be cut off beside the event, so its picker takes a line. */
+const LONGEST_NAME_BESIDE_EVENT = 7;
 
 export function SwimmerProgress({ swimmer, picker }: Props): ReactElement {
   const navigation = useNavigation();
@@ -51,7 +53,11 @@ export function SwimmerProgress({ swimmer, picker }: Props): ReactElement {
   const header = (
     <Stack style={styles.header}>
       <View style={styles.pickers}>
-        <View style={styles.swimmer}>{picker}</View>
+        <View
+          style={swimmer.name.length > LONGEST_NAME_BESIDE_EVENT ? styles.line : styles.swimmer}
+        >
+          {picker}
+        </View>
         <View style={styles.event}>
           <Dropdown
             bare
@@ -89,5 +95,6 @@ const styles = StyleSheet.create({
   // On a narrow phone the event gets a line of its own, or its course would be cut off.
   pickers: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: 8 },
   swimmer: { flexGrow: 1, flexBasis: 110 },
+  line: { width: '100%' },
   event: { flexGrow: 1, flexBasis: 192 },
 });
