@@ -55,54 +55,54 @@ for (const viewport of [
     await owner.invite();
     await signIn(page, email);
     await expect(page.getByText('Follow Mia Rossi?')).toBeVisible();
-    await look('01-invite');
+    await look('invite');
     await page.context().setOffline(true);
     await press(page, 'Accept');
     await expect(shown(page, 'Needs connection — try later')).toBeInViewport();
-    await look('02-invite-offline');
+    await look('invite-offline');
     await page.context().setOffline(false);
     await press(page, 'Accept');
     await expect(page.getByRole('button', { name: /^Mia Rossi.*Shared/ })).toBeVisible();
-    await look('03-following');
+    await look('following');
     await press(page, /^Mia Rossi.*Shared/);
     await expect(page.getByTestId('best-FR-100-SCM')).toContainText('1:09.80');
-    await lookReadOnly('04-progress');
+    await lookReadOnly('progress');
     await press(page, 'Passport');
     await expect(page.getByTestId('passport-FR-100-SCM')).toContainText('1:09.80');
-    await lookReadOnly('05-passport');
+    await lookReadOnly('passport');
     await press(page, 'Back');
 
     await page.getByTestId('tab-capture').tap();
     await expect(page.getByText('No one to time yet')).toBeVisible();
-    await lookReadOnly('06-capture');
+    await lookReadOnly('capture');
     await page.getByTestId('tab-meets').tap();
-    await lookReadOnly('07-meets');
+    await lookReadOnly('meets');
     await page
       .getByRole('button', { name: /Winter Open/ })
       .last()
       .tap();
     await expect(page.getByTestId('meet-event')).toContainText(/lane\s4/i);
-    await lookReadOnly('08-meet');
+    await lookReadOnly('meet');
     // The viewer touches nothing: the time comes with the next poll.
     await owner.timeRace();
     await page.clock.fastForward(20_000);
     await expect(page.getByTestId('meet-event')).toContainText('1:08.45', { timeout: 40_000 });
-    await lookReadOnly('09-new-time');
+    await lookReadOnly('new-time');
     await page.getByTestId('tab-settings').tap();
-    await look('10-settings');
+    await look('settings');
     await page.getByTestId('tab-progress').tap();
     await expect(page.getByTestId('best-FR-100-SCM')).toContainText('1:08.45');
     await page.getByTestId('best-FR-100-SCM').tap();
     await expect(page.getByRole('button', { name: 'Compare' })).toBeVisible();
-    await lookReadOnly('11-swim');
+    await lookReadOnly('swim');
 
     await owner.revoke();
     await comeToFront(page);
     await expect(page.getByText('This swim is no longer here')).toBeVisible();
-    await look('12-revoked');
+    await look('revoked');
     await press(page, 'Back');
     await expect(page.getByText('Nobody to follow yet')).toBeVisible();
-    await look('13-nobody');
+    await look('nobody');
     await expect(page.getByText(/Mia|Winter Open/)).toHaveCount(0);
     await expect.poll(() => storedRecords(page)).toEqual([]);
   });
