@@ -1,6 +1,7 @@
-import { differenceInHours, isSameDay } from 'date-fns';
+import { differenceInHours } from 'date-fns';
 
 import { eventKey } from './events';
+import { wallTime } from './meets/wallClock';
 import type { Meet, MeetEvent } from './records/meet';
 import type { Swim } from './records/swim';
 
@@ -45,14 +46,18 @@ export function matchingEntry(
   if (swim.context !== 'meet') return undefined;
   const remoteness = (entry: MeetEvent): number =>
     Math.abs(Date.parse(entry.startAt) - Date.parse(swim.swamAt));
+  const fitsMeet = ({ meetId, startAt }: MeetEvent): boolean => {
+    const meet = meets.find(({ id }) => id === meetId);
+    if (meet?.course !== swim.course) return false;
+    return wallTime(startAt, meet.timeZone).day === wallTime(swim.swamAt, meet.timeZone).day;
+  };
   return entries
     .filter(
       (entry) =>
         entry.swimmerId === swim.swimmerId &&
         entry.stroke === swim.stroke &&
         entry.distance === swim.distance &&
-        isSameDay(entry.startAt, swim.swamAt) &&
-        meets.find((meet) => meet.id === entry.meetId)?.course === swim.course,
+        fitsMeet(entry),
     )
     .sort((a, b) => remoteness(a) - remoteness(b))[0];
 }

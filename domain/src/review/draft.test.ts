@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { replaceResult } from '../results';
+import { matchingEntry, replaceResult } from '../results';
 import { allWalls } from '../stopwatch/setup';
 import {
   changeEvent,
@@ -121,4 +121,12 @@ test('resuming takes back only a tap that would still finish the race', () => {
   expect(resumed(removeSplit(draft, 50)).taps).toEqual([15_000, 32_000, 49_000]);
   const longer = resumed(changeEvent(draft, { ...setup, distance: 200 }));
   expect(longer).toMatchObject({ setup: { distance: 200 }, taps });
+});
+
+test('a swim finds its entry by the day in the meet’s zone', () => {
+  const meet = { id: 'meet', course: 'SCM', timeZone: 'America/Los_Angeles' };
+  const entry = { ...setup, meetId: 'meet', startAt: '2027-01-16T23:30:00.000Z' };
+  const match = (swamAt) => matchingEntry({ ...timed([15, 32, 49, 67]), swamAt }, [entry], [meet]);
+  expect(match('2027-01-17T00:10:00.000Z')).toBe(entry);
+  expect(match('2027-01-16T02:00:00.000Z')).toBeUndefined();
 });

@@ -25,7 +25,7 @@ export function AppText({ look = 'body', tint, align, style, ...rest }: Props): 
   return (
     <Text
       maxFontSizeMultiplier={MOST_GROWTH[look] ?? 2}
-      style={[lettering[look], { color, textAlign: align, flexShrink: 1 }, style]}
+      style={[lettering[look], { color, textAlign: align, flexShrink: 1, minWidth: 0 }, style]}
       {...rest}
     />
   );

@@ -15,8 +15,8 @@ interface Props {
   onOvertime: () => void;
 }
 
-/** Not a multiple of ten, so that the last digit keeps turning. */
-const REDRAW_MS = 33;
+/** Too quick to read, yet it leaves the thread free for taps. Odd, so that every digit turns. */
+const REDRAW_MS = 57;
 
 const elapsedNow = (anchor?: Anchor): number =>
   anchor ? Math.max(0, Math.min(reanchor(anchor, readClocks()).elapsed, LONGEST_SWIM_MS)) : 0;

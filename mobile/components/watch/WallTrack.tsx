@@ -14,6 +14,11 @@ interface Props {
   reached: number;
 }
 
+/** Memoised, so that a tap in a 1500 redraws one bar and not sixty. */
+const Bar = memo(function Bar({ swum }: { swum: boolean }): ReactElement {
+  return <View style={swum ? styles.swum : styles.toCome} />;
+});
+
 /** A bar for each length, lit once it is swum, over the legs of a medley. */
 export const WallTrack = memo(function WallTrack({ event, reached }: Props): ReactElement {
   const walls = allWalls(event);
@@ -22,7 +27,7 @@ export const WallTrack = memo(function WallTrack({ event, reached }: Props): Rea
     <Stack gap={6}>
       <Stack across="centre" gap={walls.length > 16 ? 1 : 4}>
         {walls.map((wall) => (
-          <View key={wall} style={wall <= reached ? styles.swum : styles.toCome} />
+          <Bar key={wall} swum={wall <= reached} />
         ))}
       </Stack>
       {legs.length > 1 && (
