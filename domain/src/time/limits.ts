@@ -1,4 +1,4 @@
-export const SHORTEST_SWIM_MS = 9_000;
+const SHORTEST_SWIM_MS = 9_000;
 export const LONGEST_SWIM_MS = 3_600_000;
 
 /** Why a final time cannot be a swim, or undefined when it can. */

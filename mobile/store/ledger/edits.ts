@@ -39,7 +39,7 @@ export const saveRecords =
     dispatch(commit((shelves) => ({ put: edits.map((edit) => edited(shelves, edit, now())) })));
 
 /** The entries that cannot outlive a record. A meet's swims are not among them. */
-export function dependants(shelves: Shelves, kind: Kind, id: string): Entry[] {
+function dependants(shelves: Shelves, kind: Kind, id: string): Entry[] {
   if (kind !== 'swimmer' && kind !== 'meet') return [];
   return allEntries(shelves).filter(({ record }) =>
     kind === 'swimmer'
