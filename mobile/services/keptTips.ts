@@ -1,20 +1,17 @@
 import type { TipsReply } from '@swim/domain/api/replies';
 
 import { accountValue } from '@/lib/storage/accountValue';
-import { deviceStorage } from '@/lib/storage/deviceStorage';
 import { selectRecord } from '@/store/selectors/records';
 import { selectSwimmers } from '@/store/selectors/swimmers';
 
 import type { StartService } from './types';
-
-const nameOf = (swimmerId: string): string => `tips/${swimmerId}`;
 
 /** A swimmer's last tips, kept on the phone so that they can be read offline. */
 export function keptTips(
   userId: string,
   swimmerId: string,
 ): ReturnType<typeof accountValue<TipsReply>> {
-  return accountValue(userId, nameOf(swimmerId));
+  return accountValue(userId, `tips/${swimmerId}`);
 }
 
 /** Tips name their swimmer, so they go when the swimmer is deleted, here or on another phone. */
@@ -27,7 +24,9 @@ export const startTipsSweep: StartService = ({ store }) => {
     for (const { id } of before) {
       if (selectRecord(state, 'swimmer', id)) continue;
       // What a failing disk leaves is never shown, and is erased with the account.
-      deviceStorage.documents.remove([`${state.account.id}/${nameOf(id)}`]).catch(() => undefined);
+      keptTips(state.account.id, id)
+        .remove()
+        .catch(() => undefined);
     }
   });
   return { stop };

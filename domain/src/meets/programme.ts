@@ -19,7 +19,12 @@ export type Stage = 'waiting' | 'go' | 'called' | 'over';
 const LATE_START_MS = 15 * MINUTE_MS;
 
 export function compareCalls({ entry: a }: Call, { entry: b }: Call): number {
-  return Date.parse(a.callingRoomAt) - Date.parse(b.callingRoomAt) || (a.id < b.id ? -1 : 1);
+  return (
+    Date.parse(a.callingRoomAt) - Date.parse(b.callingRoomAt) ||
+    (a.heat ?? 0) - (b.heat ?? 0) ||
+    (a.lane ?? 0) - (b.lane ?? 0) ||
+    (a.id < b.id ? -1 : 1)
+  );
 }
 
 export const remindAt = ({ entry, meet }: Pick<Call, 'entry' | 'meet'>): number =>

@@ -31,8 +31,8 @@ function likeForLike(history: Trended[]): Trended[] {
   return [same, others].find((group) => group.length > 1) ?? history;
 }
 
-function describeChange(changeMs: number, later: number, earlier: number): string {
-  const subject = later > 1 ? `The last ${later} swims averaged` : 'The last swim was';
+function describeChange(changeMs: number, later: number, earlier: number, swim: string): string {
+  const subject = later > 1 ? `The last ${later} ${swim}s averaged` : `The last ${swim} was`;
   const size = `${formatTime(Math.abs(changeMs))} ${changeMs < 0 ? 'quicker' : 'slower'} than`;
   const before = earlier > 1 ? `the ${earlier} before` : 'the one before';
   return `${subject} ${changeMs === 0 ? 'the same as' : size} ${before}.`;
@@ -40,7 +40,10 @@ function describeChange(changeMs: number, later: number, earlier: number): strin
 
 /** The later half of an event's last six swims against the earlier half. Needs two swims. */
 export function trendOf(swims: readonly Trended[], event: SwimEvent): Trend | undefined {
-  const recent = likeForLike(historyOf(swims, event)).slice(-TREND_SWIMS);
+  const history = historyOf(swims, event);
+  const alike = likeForLike(history);
+  const swim = alike.length < history.length ? `${alike[0]?.context} swim` : 'swim';
+  const recent = alike.slice(-TREND_SWIMS);
   if (recent.length < 2) return undefined;
   const times = recent.map(({ totalMs }) => totalMs);
   const earlier = Math.ceil(times.length / 2);
@@ -52,7 +55,7 @@ export function trendOf(swims: readonly Trended[], event: SwimEvent): Trend | un
     event: eventOf(event),
     direction: Math.abs(changeMs) <= earlierMs * STEADY_WITHIN ? 'steady' : moved,
     changeMs,
-    line: describeChange(changeMs, times.length - earlier, earlier),
+    line: describeChange(changeMs, times.length - earlier, earlier, swim),
     swimIds: recent.map(({ id }) => id),
   };
 }

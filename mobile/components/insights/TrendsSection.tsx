@@ -9,25 +9,15 @@ import { Card } from '../core/Card';
 import { Labelled } from '../core/Labelled';
 import { Stack } from '../core/Stack';
 
-/** A trend skips training among races, and the reverse, so it must say which swims it means. */
-function scopeOf(swims: Swim[], swimIds: string[]): string {
-  const used = swims.filter(({ id }) => swimIds.includes(id));
-  if (used.every(({ context }) => context === 'meet')) return 'Meet swims';
-  return used.some(({ context }) => context === 'meet') ? 'Meet and training' : 'Training swims';
-}
-
 export function TrendsSection({ swims }: { swims: Swim[] }): ReactElement {
-  const trends = useMemo(
-    () => trendsOf(swims).map((trend) => ({ ...trend, scope: scopeOf(swims, trend.swimIds) })),
-    [swims],
-  );
+  const trends = useMemo(() => trendsOf(swims), [swims]);
   return (
     <Labelled label="Trends">
       <Card>
         {trends.length === 0 && (
           <AppText tint="quiet">Record the same event twice to see its trend.</AppText>
         )}
-        {trends.map(({ event, direction, changeMs, line, scope }) => (
+        {trends.map(({ event, direction, changeMs, line }) => (
           <Stack key={eventKey(event)} gap={2} testID={`trend-${eventKey(event)}`}>
             <Stack across="spread">
               <AppText look="card">{eventName(event)}</AppText>
@@ -39,7 +29,6 @@ export function TrendsSection({ swims }: { swims: Swim[] }): ReactElement {
                 {direction === 'steady' ? 'Steady' : formatGap(changeMs)}
               </AppText>
             </Stack>
-            <AppText look="detail">{scope}</AppText>
             <AppText look="small" tint="quiet">
               {line}
             </AppText>

@@ -16,7 +16,6 @@ export function SwimmerRow({ swimmer, shared, onPress }: Props): ReactElement {
   return (
     <RowCard>
       <InfoRow
-        arrow
         title={swimmer.name}
         details={[swimmer.birthYear, swimmer.club]}
         leading={<Monogram name={swimmer.name} />}

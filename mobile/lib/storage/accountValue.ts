@@ -5,6 +5,7 @@ import { unwrap, wrap } from './format';
 interface AccountValue<T> {
   read(): Promise<T | undefined>;
   write(value: T): Promise<void>;
+  remove(): Promise<void>;
 }
 
 /** One small value outside the store. Its key puts it among those that `eraseAccount` removes. */
@@ -16,5 +17,6 @@ export function accountValue<T extends object>(userId: string, name: string): Ac
       return text === null ? undefined : unwrap<T>(text);
     },
     write: (value) => AsyncStorage.setItem(key, wrap(value)),
+    remove: () => AsyncStorage.removeItem(key),
   };
 }
