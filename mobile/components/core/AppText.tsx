@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { type Lettering, lettering, palette, type Tint } from '@/theme';
@@ -20,7 +20,13 @@ const MOST_GROWTH: Partial<Record<Lettering, number>> = {
   detail: 1.6,
 };
 
-export function AppText({ look = 'body', tint, align, style, ...rest }: Props): ReactElement {
+export const AppText = memo(function AppText({
+  look = 'body',
+  tint,
+  align,
+  style,
+  ...rest
+}: Props): ReactElement {
   const color = palette[tint ?? (look === 'label' || look === 'detail' ? 'quiet' : 'text')];
   return (
     <Text
@@ -29,4 +35,4 @@ export function AppText({ look = 'body', tint, align, style, ...rest }: Props): 
       {...rest}
     />
   );
-}
+});

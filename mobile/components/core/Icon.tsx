@@ -1,5 +1,5 @@
 import Feather from '@expo/vector-icons/Feather';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { palette, type Tint } from '@/theme';
 
@@ -11,6 +11,6 @@ interface Props {
   tint?: Tint;
 }
 
-export function Icon({ name, size = 20, tint = 'text' }: Props): ReactElement {
+export const Icon = memo(function Icon({ name, size = 20, tint = 'text' }: Props): ReactElement {
   return <Feather aria-hidden name={name} size={size} color={palette[tint]} />;
-}
+});
