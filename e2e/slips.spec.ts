@@ -8,8 +8,12 @@ import { reachReview, saveSwim, startWatch, tapLaps, timeRace } from './support/
 test.use({ timezoneId: 'Europe/London' });
 test.beforeEach(({ page }) => page.clock.install({ time: '2027-01-16T10:30:00Z' }));
 
-const [mia, zak] = [aSwimmer(), aSwimmer({ name: 'Zak' })];
-const meet = aMeet({ startDate: '2027-01-16', endDate: '2027-01-17', timeZone: 'Europe/London' });
+// An id belongs to the first account that syncs it, so each test makes its own records.
+let mia, zak, meet;
+test.beforeEach(() => {
+  [mia, zak] = [aSwimmer(), aSwimmer({ name: 'Zak' })];
+  meet = aMeet({ startDate: '2027-01-16', endDate: '2027-01-17', timeZone: 'Europe/London' });
+});
 const entryOf = (swimmer, day = 16) =>
   anEvent(meet, swimmer, { callingRoomAt: `2027-01-${day}T10:20:00.000Z` });
 
