@@ -58,6 +58,31 @@ test('check 4: Undo removes the last split and the watch runs on', async ({ page
   await inspect(page, 'watch');
 });
 
+test('a split is on the page as its touch is handled, and Undo at that instant takes it back', async ({
+  page,
+}) => {
+  const mia = aSwimmer();
+  await openApp(page, [mia, aSwim(mia, { splits: splitsEvery(25, 16e3, 33e3, 51e3, 69e3) })]);
+  await startWatch(page);
+  await page.getByRole('button', { name: 'Undo last split' }).waitFor();
+  await page.clock.fastForward(15_000);
+  const shown = await page.getByTestId('tap-zone').evaluate((zone) => {
+    const split = zone.querySelector('[data-testid="last-split"]');
+    zone.dispatchEvent(new PointerEvent('pointerdown', { pointerId: 1 }));
+    dispatchEvent(new PointerEvent('pointerup', { pointerId: 1 }));
+    const tapped = split.textContent;
+    document.querySelector('[aria-label="Undo last split"]').click();
+    return [tapped, split.textContent];
+  });
+  expect(shown).toEqual(['15.0025 m15.00Last lap−1.00vs PB', '–Split–Last lap–vs PB']);
+  await tapLaps(page, 500);
+  await expect(page.getByText('−0.50')).toHaveCSS('color', 'rgb(212, 160, 23)');
+  await page.clock.fastForward(1_000);
+  await press(page, 'Undo last split');
+  await tapLaps(page, 500);
+  await expect(page.getByText('+1.00')).toHaveCSS('color', 'rgb(255, 255, 255)');
+});
+
 test('check 5: a faster 50 Fly is the new best', async ({ page }) => {
   const mia = aSwimmer();
   await openApp(page, [mia, aSwim(mia, { stroke: 'FL', distance: 50, totalMs: 35_200 })]);

@@ -12,8 +12,9 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useRaceClock } from '@/hooks/useRaceClock';
 import { useStayAwake } from '@/hooks/useStayAwake';
 import { useTaps } from '@/hooks/useTaps';
+import { useTrailingRace } from '@/hooks/useTrailingRace';
 import { reviewRace } from '@/store/captureFlow';
-import { useAccountState, useAccountStore } from '@/store/hooks';
+import { useAccountStore } from '@/store/hooks';
 import { captureEnded } from '@/store/slices/capture';
 import { palette } from '@/theme';
 
@@ -21,7 +22,7 @@ export function WatchScreen(): ReactElement | null {
   const navigation = useNavigation();
   const store = useAccountStore();
   const insets = useSafeAreaInsets();
-  const race = useAccountState((state) => state.capture.race);
+  const race = useTrailingRace();
   const [overtime, setOvertime] = useState(false);
   const onOvertime = useCallback(() => setOvertime(true), []);
   const taps = useTaps();
@@ -38,7 +39,9 @@ export function WatchScreen(): ReactElement | null {
   useEffect(() => {
     if (!race?.stoppedBy) return;
     const timer = setTimeout(() => {
-      store.dispatch(reviewRace(race));
+      const { race: stopped } = store.getState().capture;
+      if (!stopped?.stoppedBy) return;
+      store.dispatch(reviewRace(stopped));
       navigation.dispatch(StackActions.replace('Review'));
     }, BOUNCE_MS);
     return () => clearTimeout(timer);

@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 
 export const palette = {
   page: '#F8F8F5',
@@ -63,6 +63,16 @@ export const measure = {
   control: 52,
   /** The width of the app in a desktop browser. */
   column: 480,
+} as const;
+
+/** Fills its parent. A browser then lays out a change within it, and not the page around it. */
+export const layoutIsland = {
+  position: 'absolute',
+  top: 0,
+  right: 0,
+  bottom: 0,
+  left: 0,
+  ...Platform.select({ web: { contain: 'strict' } }),
 } as const;
 
 export const radius = {

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { lapsOf } from '../laps';
-import { arm, checkClock, hold, resume, splitsOf, touch, undoSplit } from './race';
+import { arm, checkClock, hold, resume, splitsOf, timeOnWatch, touch, undoSplit } from './race';
 import { switchEvent, tapWalls } from './setup';
 
 const setup = {
@@ -95,4 +95,13 @@ test.each([
   [{ distance: 75 }, { stroke: 'IM' }, 100],
 ])('%o switched to %o becomes %i', (from, change, distance) => {
   expect(switchEvent({ ...setup, ...from }, change).distance).toBe(distance);
+});
+
+test.each([
+  ['armed', [], 5_000, 0],
+  ['running', [1_000, 16_000], 20_500, 19_500],
+  ['stopped', [0, 15_000, 32_000, 49_000, 66_009], 70_000, 66_000],
+  ['left for hours', [0], 9_000_000, 3_600_000],
+])('the digits of a watch that is %s', (_, taps, now, shown) => {
+  expect(timeOnWatch(tapped(taps), on(now))).toBe(shown);
 });

@@ -67,6 +67,13 @@ export function splitsOf({ setup, taps }: Race): Split[] {
   });
 }
 
+/** What the digits show: nothing yet, the time so far, or the last split once stopped. */
+export function timeOnWatch(race: Race, now: Moment): number {
+  if (race.stoppedBy) return splitsOf(race).at(-1)?.cumulativeMs ?? 0;
+  const elapsed = race.anchor ? reanchor(race.anchor, now).elapsed : 0;
+  return Math.max(0, Math.min(elapsed, LONGEST_SWIM_MS));
+}
+
 /** `Length 5 of 8`, or `Lengths 5–6 of 8` when the next tap is further off. */
 export function lengthsUnderWay(event: SwimEvent, reached: number, nextWall: number): string {
   const first = lengthCount({ ...event, distance: reached }) + 1;

@@ -1,9 +1,10 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { type Lettering, lettering, palette, type Tint } from '@/theme';
 
-interface Props extends TextProps {
+export interface AppTextProps extends TextProps {
+  ref?: Ref<Text>;
   /** A label or detail is quiet unless tinted; all else is in the text colour. */
   look?: Lettering;
   tint?: Tint;
@@ -26,7 +27,7 @@ export const AppText = memo(function AppText({
   align,
   style,
   ...rest
-}: Props): ReactElement {
+}: AppTextProps): ReactElement {
   const color = palette[tint ?? (look === 'label' || look === 'detail' ? 'quiet' : 'text')];
   return (
     <Text

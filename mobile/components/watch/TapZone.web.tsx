@@ -1,6 +1,8 @@
 import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { layoutIsland } from '@/theme';
+
 import type { TapZoneProps } from './TapZone';
 
 /** Takes every finger, the mouse and the space bar straight from the page's own events. */
@@ -8,6 +10,8 @@ export function TapZone({ label, taps, children, controls }: TapZoneProps): Reac
   const view = useRef<View>(null);
   useEffect(() => {
     const zone = view.current as unknown as HTMLElement;
+    // A caret left by an earlier tap makes the browser lay out the page twice for each redraw.
+    getSelection()?.removeAllRanges();
     const listening = new AbortController();
     const options = { signal: listening.signal, capture: true, passive: false };
     const onPointerDown = ({ button, pointerId, timeStamp }: PointerEvent): void => {
@@ -35,7 +39,7 @@ export function TapZone({ label, taps, children, controls }: TapZoneProps): Reac
   return (
     <>
       <View ref={view} testID="tap-zone" style={styles.zone}>
-        {children}
+        <View style={layoutIsland}>{children}</View>
         <View role="button" aria-label={label} style={StyleSheet.absoluteFill} />
       </View>
       {controls}

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { readClocks } from '@/lib/device/clocks';
 import { buzz } from '@/lib/device/haptics';
 import { stepRace } from '@/store/captureFlow';
-import { useAccountDispatch } from '@/store/hooks';
+import { useAccountStore } from '@/store/hooks';
 import { measure } from '@/theme';
 
 import { ActionButton } from '../core/ActionButton';
@@ -19,7 +19,7 @@ interface Props {
 
 /** They keep to the bottom of the screen and never cover the zone, so no tap is ever lost to them. */
 export function WatchControls({ race, overtime, onLeave }: Props): ReactElement {
-  const dispatch = useAccountDispatch();
+  const store = useAccountStore();
   const lastPress = useRef(-Infinity);
   // The offer lapses as soon as the race has other taps.
   const [resetOfferedOn, setResetOfferedOn] = useState<Race['taps']>();
@@ -32,9 +32,13 @@ export function WatchControls({ race, overtime, onLeave }: Props): ReactElement 
     action();
   };
   const step = (change: (race: Race) => Race) => (): void => {
-    if (dispatch(stepRace(change))) buzz('undo');
+    if (store.dispatch(stepRace(change))) buzz('undo');
   };
-  const undo = race.taps.length > 0 ? step(undoSplit) : () => setResetOfferedOn(race.taps);
+  const undo = (): void => {
+    const taps = store.getState().capture.race?.taps;
+    if (taps?.length) step(undoSplit)();
+    else setResetOfferedOn(taps);
+  };
 
   const buttons: [label: string, action: () => void][] = [];
   if (!race.anchor) buttons.push(['Back to setup', onLeave]);

@@ -66,12 +66,7 @@ export function WatchFace({ race, overtime, onOvertime }: Props): ReactElement {
         <AppText look="title" tint="onFeature" style={styles.stroke} {...fixedSize}>
           {STROKE_NAMES[cue.stroke].full}
         </AppText>
-        <Digits
-          key={anchor ? 'running' : 'armed'}
-          anchor={anchor}
-          stoppedAt={stoppedBy && lap?.cumulativeMs}
-          onOvertime={onOvertime}
-        />
+        <Digits running={!!anchor && !stoppedBy} onOvertime={onOvertime} />
         <AppText look="label" tint="quietOnFeature" {...fixedSize}>
           {[lengthsUnderWay(setup, from, nextWall), best && `PB ${formatTime(best.totalMs)}`]
             .filter(Boolean)
@@ -81,7 +76,7 @@ export function WatchFace({ race, overtime, onOvertime }: Props): ReactElement {
           {anchor && !overtime && [cue.note, projected].filter(Boolean).join(' · ')}
         </AppText>
       </Stack>
-      <LastSplit event={setup} lap={lap} best={best} />
+      <LastSplit course={setup.course} best={best} />
       <Stack gap={4} style={styles.prompt}>
         <AppText look="card" tint="onFeature" align="center" maxFontSizeMultiplier={1.2}>
           {stoppedBy ? 'Stopped' : prompt}

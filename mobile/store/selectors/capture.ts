@@ -1,7 +1,9 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { bestOf } from '@swim/domain/bests';
 import type { Course, Stroke, SwimEvent } from '@swim/domain/events';
+import { type Lap, lapsOf } from '@swim/domain/laps';
 import type { Swim } from '@swim/domain/records/swim';
+import { splitsOf } from '@swim/domain/stopwatch/race';
 import type { Setup } from '@swim/domain/stopwatch/setup';
 
 import type { AccountState } from '../types';
@@ -20,6 +22,11 @@ export const selectSetup = createSelector(
 /** The watch or Review is on screen, and nothing may take its place. */
 export const selectCaptureUnderWay = ({ capture }: AccountState): boolean =>
   capture.race !== undefined || capture.draft !== undefined;
+
+export const selectLastLap = createSelector(
+  [(state: AccountState) => state.capture.race],
+  (race): Lap | undefined => race && lapsOf(splitsOf(race)).at(-1),
+);
 
 const cachedBest = weakMapMemoize(
   (swims: Swim[], stroke: Stroke, distance: number, course: Course, exceptId?: string) =>
