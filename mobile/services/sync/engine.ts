@@ -4,6 +4,7 @@ import { selectSyncHoldUp } from '@/store/selectors/sync';
 import { pullRestarted, syncProgressed } from '@/store/slices/sync';
 
 import type { ServiceContext } from '../types';
+import { renewRevocations } from './revocations';
 import { syncRound, takeTurn } from './round';
 
 export interface SyncEngine {
@@ -40,11 +41,13 @@ export function createSyncEngine(
     // The swims are read in the first turn.
     await takeTurn(store);
     let done = false;
-    while (!done) {
+    for (let round = 0; !done; round++) {
       const reason = obstacle();
       if (reason) throw new Error(reason);
       if (!checked) checkCursor();
       try {
+        // First, so that no swim is sent for a revoked viewer to see.
+        if (round === 0) await renewRevocations(context);
         // One round at a time across tabs, so that replies are stored in the order they were made.
         await lock(`${account.id}/sync`, async () => {
           done = await syncRound(context, () => !obstacle());
