@@ -182,3 +182,21 @@ test('the smallest phone holds long names, another zone and a refused permission
   await press(page, 'Save meet');
   await expect(page.getByTestId('live-card').last()).toContainText('11:05 Los Angeles time');
 });
+
+test('a reminder shows over a form, and leaves what was typed', async ({ page }) => {
+  await startAt(page, NOW, 'denied');
+  const [mia, meet] = [aSwimmer(), winterOpen()];
+  await openApp(page, [mia, meet, anEvent(meet, mia, at('10:20'))]);
+  await page.getByTestId('tab-meets').tap();
+  await press(page, /Winter Open/);
+  await press(page, 'Add event');
+  await type(page, 'Heat', '7');
+  await page.clock.fastForward(4 * 60_000);
+  const form = page.getByRole('dialog');
+  await expect(form.getByTestId('reminder-alert')).toContainText('Calling room at 10:20');
+  await expect(form.getByRole('button', { name: 'Open reminder' })).toHaveCount(0);
+  await inspect(page, 'reminder-over-form');
+  await form.getByRole('button', { name: 'Dismiss reminder' }).tap();
+  await expect(page.getByTestId('reminder-alert')).toHaveCount(0);
+  await expect(page.getByRole('textbox', { name: 'Heat' })).toHaveValue('7');
+});

@@ -8,7 +8,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactElement, useState } from 'react';
 
 import { BounceShield } from '@/components/core/BounceShield';
+import { SheetOverlay } from '@/components/core/SheetOverlay';
 import { ReminderAlert } from '@/components/meets/ReminderAlert';
+import { ReminderCard } from '@/components/meets/ReminderCard';
 import type { StackRoutes, TabRoutes } from '@/lib/routes';
 import { useAccountStore } from '@/store/hooks';
 import { palette } from '@/theme';
@@ -34,6 +36,8 @@ const THEME = {
   colors: { ...DefaultTheme.colors, background: palette.page, primary: palette.text },
 };
 
+const OVER_SHEETS = <ReminderCard />;
+
 export function AccountNavigator({ firstTab }: { firstTab: keyof TabRoutes }): ReactElement {
   const store = useAccountStore();
   const [initialState] = useState((): InitialState => {
@@ -54,19 +58,21 @@ export function AccountNavigator({ firstTab }: { firstTab: keyof TabRoutes }): R
       initialState={initialState}
       documentTitle={{ enabled: false }}
     >
-      <Navigator
-        screenOptions={({ route }) => ({
-          headerShown: false,
-          ...((route.name === 'Watch' || route.name === 'Review') && {
-            gestureEnabled: false,
-            animation: 'none',
-          }),
-        })}
-      >
-        {SCREENS.map(([name, component]) => (
-          <Screen key={name} name={name} component={component} />
-        ))}
-      </Navigator>
+      <SheetOverlay value={OVER_SHEETS}>
+        <Navigator
+          screenOptions={({ route }) => ({
+            headerShown: false,
+            ...((route.name === 'Watch' || route.name === 'Review') && {
+              gestureEnabled: false,
+              animation: 'none',
+            }),
+          })}
+        >
+          {SCREENS.map(([name, component]) => (
+            <Screen key={name} name={name} component={component} />
+          ))}
+        </Navigator>
+      </SheetOverlay>
       {route !== undefined && <ReminderAlert route={route} />}
       <BounceShield />
     </NavigationContainer>

@@ -1,5 +1,5 @@
 import Sheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useContext, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +11,7 @@ import { BounceShield } from './BounceShield';
 import { type Confirmation, ConfirmCard } from './ConfirmCard';
 import { DialogHost } from './ConfirmDialog';
 import { RoundButton } from './RoundButton';
+import { SheetOverlay } from './SheetOverlay';
 import { Stack } from './Stack';
 
 interface Props {
@@ -27,6 +28,7 @@ interface Props {
  */
 export function FormSheet({ title, children, onClose, unsaved }: Props): ReactElement {
   const insets = useSafeAreaInsets();
+  const overlay = useContext(SheetOverlay);
   const [dialog, setDialog] = useState<Confirmation>();
   const close = (): void => {
     Keyboard.dismiss();
@@ -82,6 +84,7 @@ export function FormSheet({ title, children, onClose, unsaved }: Props): ReactEl
                 </View>
               </BottomSheetScrollView>
             </Sheet>
+            {overlay}
           </GestureHandlerRootView>
         </KeyboardAvoidingView>
       </DialogHost>
