@@ -87,7 +87,11 @@ for (const viewport of [
       const next = page.getByRole('button', { name: `Swimmer: ${NAMES[place + 1]}` });
       await expect(next).toBeInViewport();
     }
-    await choose(page, NAMES.at(-1), 'Swimmer');
+    await choose(page, NAMES[20], 'Swimmer');
+    await press(page, /^Swimmer: /);
+    await expect(page.getByRole('radio', { name: NAMES[20] })).toBeInViewport();
+    await look('picker');
+    await choose(page, NAMES.at(-1));
     await timeRace(page, 33_000, 37_000);
     await saveSwim(page);
     await press(page, 'Next swimmer');

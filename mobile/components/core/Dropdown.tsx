@@ -1,5 +1,5 @@
-import { type ReactElement, useState } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { type ReactElement, useRef, useState } from 'react';
+import { Pressable, type ScrollView, StyleSheet } from 'react-native';
 import DropDownPicker from 'react-native-dropdown-picker';
 
 import { lettering, measure, palette } from '@/theme';
@@ -19,6 +19,9 @@ interface Props<Value extends string> extends LabelProps {
   bare?: boolean;
 }
 
+/** The half row shows that there is more above. */
+const ROWS_BEFORE_CHOICE = 1.5;
+
 const OpenIcon = (): ReactElement => <Icon name="chevron-down" />;
 const CloseIcon = (): ReactElement => <Icon name="chevron-up" />;
 
@@ -27,6 +30,18 @@ export function Dropdown<Value extends string>(props: Props<Value>): ReactElemen
   const { choices, value, onChange, bare, ...label } = props;
   const [open, setOpen] = useState(false);
   const current = choices.find((choice) => choice.value === value);
+  const list = useRef<ScrollView>(null);
+  // The library's own scroll starts late, and would move the list under a thumb.
+  const scrollViewProps = {
+    ref: list,
+    onContentSizeChange(_: number, height: number): void {
+      const rowsAbove = choices.findIndex((choice) => choice === current) - ROWS_BEFORE_CHOICE;
+      list.current?.scrollTo({
+        y: Math.max(0, (rowsAbove * height) / choices.length),
+        animated: false,
+      });
+    },
+  };
   const picker = (
     <DropDownPicker<Value>
       open={open}
@@ -37,7 +52,7 @@ export function Dropdown<Value extends string>(props: Props<Value>): ReactElemen
       placeholder="Choose"
       listMode="SCROLLVIEW"
       dropDownDirection="BOTTOM"
-      autoScroll={false}
+      scrollViewProps={scrollViewProps}
       maxHeight={measure.control * 5.6}
       props={{
         // TouchableOpacity does not pass `role` on.
