@@ -20,6 +20,20 @@ function scoreOf(ratio: number, [p10, median, p90]: UsualRange): number {
   return Math.round(TYPICAL_SCORE * (ratio < median ? 1 + swing : 1 - swing));
 }
 
+/** Finding a norm costs more than scoring against it, and a history repeats a few events. */
+function remembered<T>(find: (event: SwimEvent, every: number) => T): typeof find {
+  const found = new Map<string, T>();
+  return (event, every) => {
+    const key = `${event.stroke} ${event.distance} ${every}`;
+    const norm = found.get(key) ?? find(event, every);
+    found.set(key, norm);
+    return norm;
+  };
+}
+
+const halvesNorm = remembered(usualHalves);
+const lapsNorm = remembered(usualRatios);
+
 /** Undefined for a single lap, which has nothing to be compared with. */
 export function scoresOf(
   event: SwimEvent,
@@ -27,11 +41,11 @@ export function scoresOf(
 ): Record<Phase, number> | undefined {
   if (times.length < 2) return undefined;
   if (times.length === 2) {
-    const held = scoreOf(endsRatio(times), usualHalves(event));
+    const held = scoreOf(endsRatio(times), halvesNorm(event, every));
     return { start: 100 - held, turn: held, finish: held };
   }
   const ratios = lapRatios(times);
-  const usual = usualRatios(event, every);
+  const usual = lapsNorm(event, every);
   return {
     start: scoreOf(ratios.firstToMiddle, usual.firstToMiddle),
     turn: scoreOf(ratios.nextToPrevious, usual.nextToPrevious),
