@@ -138,3 +138,14 @@ test('a heat sheet sets lanes and saves no swim, after a bad file and no signal'
   await expect(page.getByTestId('meet-event')).toContainText(/lane\s4/i);
   await expect(page.getByTestId('board-row')).toHaveCount(0);
 });
+
+test('a photo with no lanes in it leaves rows to be added by hand', async ({ page }) => {
+  const [mia, meet] = [aSwimmer(), aMeet()];
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openMeet(page, [mia, meet, anEvent(meet, mia)]);
+  await give(page, 'Choose from library', await drawBoard([]));
+  await expect(page.getByText('No lanes were found')).toBeVisible(READING);
+  await inspect(page, 'import-no-lanes');
+  await press(page, 'Add a row');
+  await expect(page.getByTestId('board-row')).toHaveCount(1);
+});

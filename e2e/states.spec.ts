@@ -2,7 +2,7 @@
 import type { Page, Route } from '@playwright/test';
 
 import { aSwim, aSwimmer } from '../test/records';
-import { newAddress } from '../test/server';
+import { api, newAddress } from '../test/server';
 import { appUrl, openApp, press, type } from './support/phone';
 import { expect, inspect, test } from './support/test';
 
@@ -93,3 +93,57 @@ test('a Pro screen locks when the trial ends under it', async ({ page }) => {
   await expect(page.getByText('This needs Pro')).toBeVisible();
   await inspect(page, 'state-locked');
 });
+
+test('Progress while the swims are being read, and when they cannot be', async ({ page }) => {
+  const mia = aSwimmer();
+  await openApp(page, [mia, aSwim(mia)]);
+  // The disk answers for swims only when it is told to: first with an error, and then properly.
+  await page.addInitScript(() => {
+    const { getAll } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.getAll = function (range, count) {
+      if (!range.lower.endsWith('/swim/') || window['request'])
+        return getAll.call(this, range, count);
+      return (window['request'] = { error: new Error('The disk failed.') });
+    };
+  });
+  await page.reload();
+  await page.getByTestId('tab-progress').tap();
+  await expect(page.getByRole('progressbar', { name: 'Reading swims' })).toBeVisible();
+  await inspect(page, 'state-swims-reading');
+  await page.evaluate(() => window['request'].onerror());
+  await expect(page.getByText('The swims could not be read', { exact: true })).toBeVisible();
+  await inspect(page, 'state-swims-unread');
+  await press(page, 'Try again');
+  await expect(page.getByTestId('best-FR-100-SCM')).toContainText('1:10.00');
+});
+
+for (const [screen, open] of Object.entries({
+  'Share swimmer': async (page: Page) => {
+    await page.getByTestId('tab-swimmers').tap();
+    await press(page, /Mia/);
+    await press(page, /^Share swimmer/);
+  },
+  'Manual entry': async (page: Page) => {
+    await press(page, 'Enter time');
+    await type(page, 'Final time', '10532');
+  },
+})) {
+  test(`${screen} says so when another phone deletes its swimmer`, async ({ page }) => {
+    const mia = aSwimmer();
+    const { token } = await openApp(page, [mia], 'trial');
+    await expect
+      .poll(async () => (await api(token).get('/swimmers')).data.swimmers)
+      .toHaveLength(1);
+    await open(page);
+    await page.context().setOffline(true);
+    const now = new Date().toISOString();
+    const record = { ...mia.record, updatedAt: now, deletedAt: now };
+    const changes = [{ kind: 'swimmer', baseVersion: 1, record }];
+    await api(token).post('/sync', { cursor: null, sentAt: now, changes });
+    await page.context().setOffline(false);
+    await expect(page.getByText('This swimmer is gone')).toBeVisible({ timeout: 30_000 });
+    await inspect(page, `state-gone-${screen}`);
+    await press(page, 'Go back');
+    await expect(page.getByTestId('tab-capture')).toBeVisible();
+  });
+}

@@ -7,7 +7,7 @@ import { ActionButton } from '@/components/core/ActionButton';
 import { EmptyState } from '@/components/core/EmptyState';
 import { Page } from '@/components/core/Page';
 import { LapComparison } from '@/components/progress/LapComparison';
-import { SwimGone } from '@/components/progress/SwimGone';
+import { GonePage } from '@/components/core/GonePage';
 import { SwimList } from '@/components/progress/SwimList';
 import { SwimPair } from '@/components/progress/SwimPair';
 import { useBack } from '@/hooks/useBack';
@@ -20,7 +20,7 @@ export function CompareSwimsScreen({ route }: RouteProps<'CompareSwims'>): React
   const saved = useSavedSwim(route.params.swimId);
   const [otherId, setOtherId] = useState<string>();
   const [choosing, setChoosing] = useState(false);
-  if (!saved) return <SwimGone />;
+  if (!saved) return <GonePage label="Swim" what="swim" />;
 
   const { swim, rival, others, ofEvent } = saved;
   const label = eventName(swim);

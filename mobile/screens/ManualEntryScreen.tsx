@@ -9,6 +9,7 @@ import { SetupFields } from '@/components/capture/SetupFields';
 import { ActionButton } from '@/components/core/ActionButton';
 import { ConfirmDialog } from '@/components/core/ConfirmDialog';
 import { DateField } from '@/components/core/DateField';
+import { GonePage } from '@/components/core/GonePage';
 import { Page } from '@/components/core/Page';
 import { ProblemText } from '@/components/core/ProblemText';
 import { TimeField } from '@/components/core/TimeField';
@@ -44,17 +45,12 @@ export function ManualEntryScreen(): ReactElement {
 
   useLeaveGuard(() => {
     const anyText = [typed.finalTime, ...Object.values(typed.splits)].some(Boolean);
-    const ask = anyText && !leaving && navigation.isFocused();
+    const ask = anyText && setup !== undefined && !leaving && navigation.isFocused();
     if (ask) setLeaving(true);
     return ask;
   });
 
-  if (!setup)
-    return (
-      <Page label="Manual entry" leave={back}>
-        {null}
-      </Page>
-    );
+  if (!setup) return <GonePage label="Manual entry" what="swimmer" />;
   const { draft, problems } = draftFromTyped(setup, typed);
   const shown = submitted ? problems : {};
   const change = (part: Partial<TypedSwim>): void => setTyped({ ...typed, ...part });

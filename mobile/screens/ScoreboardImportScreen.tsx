@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '@/components/core/EmptyState';
+import { GonePage } from '@/components/core/GonePage';
 import { Page } from '@/components/core/Page';
 import { NoSwims } from '@/components/progress/NoSwims';
 import { ImportPage } from '@/components/scoreboard/ImportPage';
@@ -9,6 +9,8 @@ import type { RouteProps } from '@/lib/routes';
 import { useAccountState } from '@/store/hooks';
 import { selectRecord, selectSwimsReady } from '@/store/selectors/records';
 import { selectPhotographedRace } from '@/store/selectors/scoreboard';
+
+const LABEL = 'Scoreboard import';
 
 export function ScoreboardImportScreen({ route }: RouteProps<'ScoreboardImport'>): ReactElement {
   const back = useBack();
@@ -19,18 +21,10 @@ export function ScoreboardImportScreen({ route }: RouteProps<'ScoreboardImport'>
   );
   // A result must not be saved before the one that it would replace has been read.
   if (race && swimsReady) return <ImportPage race={race} />;
+  if (!swimmer) return <GonePage label={LABEL} what="event" />;
   return (
-    <Page label="Scoreboard import" leave={back}>
-      {swimmer ? (
-        <NoSwims swimmer={swimmer} />
-      ) : (
-        <EmptyState
-          icon="calendar"
-          title="This event is gone"
-          body="It was deleted, perhaps on another phone."
-          action={{ label: 'Go back', onPress: back.onPress }}
-        />
-      )}
+    <Page label={LABEL} leave={back}>
+      <NoSwims swimmer={swimmer} />
     </Page>
   );
 }

@@ -4,6 +4,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { ActionButton } from '@/components/core/ActionButton';
 import { AppText } from '@/components/core/AppText';
 import { EmptyState } from '@/components/core/EmptyState';
+import { GonePage } from '@/components/core/GonePage';
 import { Page } from '@/components/core/Page';
 import { TextField } from '@/components/core/TextField';
 import { ViewerList } from '@/components/sharing/ViewerList';
@@ -32,13 +33,7 @@ export function ShareSwimmerScreen({ route }: RouteProps<'ShareSwimmer'>): React
   // Who has accepted should be current. Offline, the last known list stands.
   useEffect(() => void syncNow().catch(() => undefined), [syncNow]);
 
-  if (!swimmer) {
-    return (
-      <Page label="Share swimmer" leave={back}>
-        <EmptyState icon="users" title="This swimmer was deleted" body="No one can follow them." />
-      </Page>
-    );
-  }
+  if (!swimmer) return <GonePage label="Share swimmer" what="swimmer" />;
   return (
     <Page
       label={swimmer.name}

@@ -12,7 +12,7 @@ import { Stack } from '@/components/core/Stack';
 import { AnalysisCard } from '@/components/progress/AnalysisCard';
 import { DeleteSwimDialog } from '@/components/progress/DeleteSwimDialog';
 import { LapBars } from '@/components/progress/LapBars';
-import { SwimGone } from '@/components/progress/SwimGone';
+import { GonePage } from '@/components/core/GonePage';
 import { SwimSummary } from '@/components/progress/SwimSummary';
 import { ReadOutCards } from '@/components/review/ReadOutCards';
 import { SplitsTable } from '@/components/review/SplitsTable';
@@ -32,7 +32,7 @@ export function SwimDetailScreen({ route }: RouteProps<'SwimDetail'>): ReactElem
   const saved = useSavedSwim(route.params.swimId);
   const userId = useAccountState((state) => state.account.id);
   const [deleting, setDeleting] = useState(false);
-  if (!saved) return <SwimGone />;
+  if (!saved) return <GonePage label="Swim" what="swim" />;
 
   const { swim, swimmer, rival, outcome, others } = saved;
   const own = isOwnedBy(swimmer, userId);

@@ -12,7 +12,7 @@ import {
   selectSwimsReady,
 } from '@/store/selectors/records';
 
-import { EmptyState } from '../core/EmptyState';
+import { GonePage } from '../core/GonePage';
 import { Page } from '../core/Page';
 import { NoSwims } from '../progress/NoSwims';
 import { ProOnly } from './ProOnly';
@@ -40,18 +40,7 @@ export function SwimmerGate(props: Props): ReactElement {
   const swims = useAccountState((state) => selectSwimsOf(state, swimmerId));
   const ready = useAccountState(selectSwimsReady);
   const own = swimmer !== undefined && isOwnedBy(swimmer, userId);
-  if (!swimmer || !(own || forViewers)) {
-    return (
-      <Page label={label} leave={back}>
-        <EmptyState
-          icon="user-x"
-          title="This swimmer is gone"
-          body="They were deleted, or are no longer shared with you."
-          action={{ label: 'Go back', onPress: back.onPress }}
-        />
-      </Page>
-    );
-  }
+  if (!swimmer || !(own || forViewers)) return <GonePage label={label} what="swimmer" />;
   if (tier === 'free' && own) return <ProOnly label={label} />;
   if (!ready) {
     return (

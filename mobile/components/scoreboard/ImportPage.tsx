@@ -53,11 +53,13 @@ export function ImportPage({ race }: { race: PhotographedRace }): ReactElement {
   if (locked) return <ProOnly label="Scoreboard import" />;
 
   const footer = rows ? (
-    <>
-      <ProblemText>{confirm.problem}</ProblemText>
-      {!confirm.problem && <LinkTally board={board} />}
-      <ActionButton label="Confirm" busy={confirm.busy} onPress={confirm.run} />
-    </>
+    rows.length > 0 && (
+      <>
+        <ProblemText>{confirm.problem}</ProblemText>
+        {!confirm.problem && <LinkTally board={board} />}
+        <ActionButton label="Confirm" busy={confirm.busy} onPress={confirm.run} />
+      </>
+    )
   ) : (
     <>
       <ActionButton
