@@ -35,8 +35,9 @@ async function swimLap(page: Page, lapMs: number, ...cues: (string | RegExp)[]) 
 
 /** Axe needs a running clock, so a race in progress is only pictured. */
 async function picture(page: Page, name: string) {
-  if (process.env.SHOTS)
-    await page.screenshot({ path: `${process.env.SHOTS}/${name}-3-watch.png` });
+  if (!process.env.SHOTS) return;
+  await page.waitForTimeout(200);
+  await page.screenshot({ path: `${process.env.SHOTS}/${name}-3-watch.png` });
 }
 
 /** Review and then the saved swim's detail both hold `readOut`. */

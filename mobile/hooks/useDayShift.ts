@@ -14,7 +14,7 @@ interface Shift {
   moved: MeetEvent[];
 }
 
-export interface DayShift {
+interface DayShift {
   /** Oldest first; `undo` takes back the last. */
   shifts: Shift[];
   move: (day: string, minutes: number) => void;

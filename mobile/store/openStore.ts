@@ -11,7 +11,7 @@ import { accountReducer } from './reducer';
 import { accountReceived } from './slices/account';
 import type { AccountStore, StoreContext } from './types';
 
-export interface OpenStore {
+interface OpenStore {
   store: AccountStore;
   /** Waits for the writes under way and refuses later ones. */
   close: () => Promise<void>;

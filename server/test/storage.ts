@@ -7,7 +7,7 @@ import pg from 'pg';
 
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
-export interface Storage {
+interface Storage {
   /** The settings that name it. */
   env: Record<string, string>;
   remove(): Promise<void>;

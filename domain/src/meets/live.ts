@@ -1,7 +1,7 @@
 import { type Call, nextRace, type Stage, stageOf } from './programme';
 import { MINUTE_MS } from './wallClock';
 
-export interface Live {
+interface Live {
   call: Call;
   /** The next call, when `call` is a race whose swimmer is called already. */
   following?: Call;

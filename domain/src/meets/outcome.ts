@@ -2,7 +2,7 @@ import { bestOf, compareByDate, verdictOn } from '../bests';
 import type { Swim } from '../records/swim';
 import { formatGap, formatTime } from '../time/format';
 
-export interface Outcome {
+interface Outcome {
   /** `34.90 · −0.30` */
   text: string;
   wasBest: boolean;

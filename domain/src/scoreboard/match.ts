@@ -8,7 +8,7 @@ export interface BoardCandidate {
 }
 
 /** A `linked` row is the swimmer's by name. A `suggested` one waits for the user to agree. */
-export interface RowMatch {
+interface RowMatch {
   swimmerId: string;
   status: 'linked' | 'suggested';
 }

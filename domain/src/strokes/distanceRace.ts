@@ -18,11 +18,11 @@ export function projection({ event, splits, best }: RaceSoFar): Pick<Cue, 'proje
   return { projectedMs: truncateToHundredths(Math.round(last.cumulativeMs / share)) };
 }
 
-export function countdown({ event, reached, nextWall }: RaceSoFar): Pick<Cue, 'bell' | 'note'> {
+export function countdown({ event, reached, nextWall }: RaceSoFar): Pick<Cue, 'note'> {
   // With no tap before the finish, the count would stand still for the whole race.
   const finishOnly = reached === 0 && nextWall === event.distance;
   if (finishOnly || event.distance < SHORTEST_DISTANCE_RACE) return {};
   const left = (event.distance - reached) / POOLS[event.course].length;
   if (left > BELL_LENGTHS) return { note: `${left} lengths left` };
-  return left === BELL_LENGTHS ? { bell: true, note: 'Bell lap' } : { note: 'Last length' };
+  return { note: left === BELL_LENGTHS ? 'Bell lap' : 'Last length' };
 }

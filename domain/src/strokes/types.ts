@@ -25,7 +25,6 @@ export interface Cue {
   stroke: Stroke;
   /** Completes "Tap anywhere as …". */
   touch: string;
-  bell?: boolean;
   note?: string;
   projectedMs?: number;
 }

@@ -9,7 +9,6 @@ interface Props {
   onChange: (swimmerId: string) => void;
   problem?: string;
   bare?: boolean;
-  grow?: number;
 }
 
 export function SwimmerDropdown({ swimmers, ...dropdown }: Props): ReactElement {

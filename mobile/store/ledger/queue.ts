@@ -14,7 +14,7 @@ export interface Queue {
   flagged: Entry[];
 }
 
-export type Flag = 'stranded' | 'rejected' | 'conflict';
+type Flag = 'stranded' | 'rejected' | 'conflict';
 
 export function parentsOf({ record }: Entry): EntryRef[] {
   const parents: EntryRef[] = [];

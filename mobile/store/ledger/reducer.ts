@@ -3,7 +3,7 @@ import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import type { LedgerChange } from './entry';
 import { applyChange, type Shelves } from './shelves';
 
-export interface Ledger {
+interface Ledger {
   shelves: Shelves;
   /** Swims are read after the first screen is up, so that launch does not wait for them. */
   swims: 'loading' | 'ready' | 'failed';

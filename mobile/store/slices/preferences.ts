@@ -3,7 +3,7 @@ import { DEFAULT_SEASON_START, type SeasonStart } from '@swim/domain/progress/se
 import { DEFAULT_REMINDER_LEAD_MIN } from '@swim/domain/records/meet';
 import type { PaceUnit } from '@swim/domain/strokes/types';
 
-export interface Preferences {
+interface Preferences {
   /** Sets the default course and how pace is shown. Times are never converted. */
   units: PaceUnit;
   /** For new meets. */

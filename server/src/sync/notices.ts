@@ -1,7 +1,7 @@
 import type { RecordRow } from '../db/schema';
 import { eventsOfMeet, type Rows } from './rows';
 
-export interface Notice {
+interface Notice {
   swimmerId: string;
   recordId: string;
 }
