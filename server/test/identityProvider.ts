@@ -1,15 +1,17 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
 
 import Provider from 'oidc-provider';
 
 /** A real OpenID Connect provider on loopback. An account's name is its address. */
 export class LocalProvider {
   http = createServer();
+  issuer = '';
 
-  async listen() {
+  async listen(): Promise<Record<string, string>> {
     await once(this.http.listen(0, '127.0.0.1'), 'listening');
-    this.issuer = `http://127.0.0.1:${this.http.address().port}`;
+    this.issuer = `http://127.0.0.1:${(this.http.address() as AddressInfo).port}`;
     return {
       OIDC_ISSUER: this.issuer,
       OIDC_CLIENT_ID: 'swim',
@@ -18,7 +20,7 @@ export class LocalProvider {
     };
   }
 
-  register(callbackUrl) {
+  register(callbackUrl: string): void {
     const provider = new Provider(this.issuer, {
       clients: [
         { client_id: 'swim', client_secret: 'client-secret', redirect_uris: [callbackUrl] },
@@ -35,16 +37,16 @@ export class LocalProvider {
   }
 
   /** Goes through the provider's pages as a browser would, and returns where it is sent back to. */
-  async logIn(url, email = undefined) {
+  async logIn(url: string, email?: string): Promise<string> {
     const cookies = new Map();
-    let form;
+    let form: URLSearchParams | undefined;
     while (url.startsWith(this.issuer)) {
       const response = await fetch(url, {
         redirect: 'manual',
         headers: { cookie: [...cookies.values()].join('; ') },
         ...(form && { method: 'POST', body: form }),
       });
-      for (const [cookie] of response.headers.getSetCookie().map((line) => line.split(';'))) {
+      for (const [cookie = ''] of response.headers.getSetCookie().map((line) => line.split(';'))) {
         cookies.set(cookie.split('=')[0], cookie);
       }
       form = undefined;
