@@ -31,6 +31,13 @@ export default defineConfig([
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'date-fns',
+          message: 'Its index runs every function’s module: import date-fns/NAME.',
+        },
+      ],
       'import/no-restricted-paths': [
         'error',
         {

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
-import { addDays, format } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
 import sharp from 'sharp';
 
 import { aSwim, aSwimmer, splitsEvery } from '../test/records';

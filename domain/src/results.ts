@@ -1,4 +1,4 @@
-import { differenceInHours } from 'date-fns';
+import { differenceInHours } from 'date-fns/differenceInHours';
 
 import { eventKey } from './events';
 import { wallTime } from './meets/wallClock';

@@ -1,4 +1,7 @@
-import { format, isThisYear, parseISO, set } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { parseISO } from 'date-fns/parseISO';
+import { set } from 'date-fns/set';
 
 /** The phone's calendar day of an instant, as `YYYY-MM-DD`. */
 export function localDay(instant: string | number): string {

@@ -1,4 +1,5 @@
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { formatInTimeZone, getTimezoneOffset } from 'date-fns-tz';
 
 export const MINUTE_MS = 60_000;

@@ -1,4 +1,5 @@
-import { format, startOfISOWeek } from 'date-fns';
+import { format } from 'date-fns/format';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 import type { WeekReply } from '../api/replies';
 import type { TrainingPlan } from '../records/trainingPlan';

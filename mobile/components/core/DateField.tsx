@@ -1,4 +1,5 @@
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { type ReactElement, useState } from 'react';
 import { Keyboard, Pressable, StyleSheet } from 'react-native';
 

@@ -6,7 +6,7 @@ import type { Goal } from '@swim/domain/records/goal';
 import type { Swim } from '@swim/domain/records/swim';
 import { formatTime } from '@swim/domain/time/format';
 import { readFinalTime } from '@swim/domain/time/parse';
-import { addMonths } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
 import { type ReactElement, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 

@@ -1,7 +1,8 @@
 import { meetDates } from '@swim/domain/meets/entryForm';
 import { dayName } from '@swim/domain/meets/wallClock';
 import type { Meet } from '@swim/domain/records/meet';
-import { isThisYear, parseISO } from 'date-fns';
+import { isThisYear } from 'date-fns/isThisYear';
+import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 
 import { countOf } from '@/lib/wording';

@@ -7,7 +7,7 @@ import { seasonAt } from '@swim/domain/progress/seasons';
 import type { Swim } from '@swim/domain/records/swim';
 import type { Swimmer } from '@swim/domain/records/swimmer';
 import { formatTime } from '@swim/domain/time/format';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 

@@ -1,5 +1,7 @@
 import type { TrainingPlan } from '@swim/domain/records/trainingPlan';
-import { addDays, format, parseISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 

@@ -1,6 +1,7 @@
 import type { SeasonStart } from '@swim/domain/progress/seasons';
 import { typedWhole, wholeField } from '@swim/domain/records/fields';
-import { format, getDaysInMonth } from 'date-fns';
+import { format } from 'date-fns/format';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { type ReactElement, useState } from 'react';
 
 import { useAttempt } from '@/hooks/useAttempt';

@@ -2,7 +2,7 @@ import type { Tombstone } from '@swim/domain/api/sync';
 import { eventName, raceName } from '@swim/domain/events';
 import type { Swim } from '@swim/domain/records/swim';
 import { formatTime } from '@swim/domain/time/format';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 import { shortDate } from '@/lib/dates';
 import { countOf } from '@/lib/wording';

@@ -1,6 +1,6 @@
 import type { Account } from '@swim/domain/api/replies';
 import { type Purchase, tierAt, TRIAL_DAYS } from '@swim/domain/subscription';
-import { addMonths } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
 
 import { DAY_MS } from '../allowance';
 import type { UserRow } from '../db/schema';
