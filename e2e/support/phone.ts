@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import type { SignedIn } from '@swim/domain/api/replies';
 import type { Kinded } from '@swim/domain/records/kinds';
 import type { Purchase } from '@swim/domain/subscription';
@@ -52,14 +52,25 @@ export async function openApp(
   return signedIn;
 }
 
+/** On a busy machine a sliding sheet can look still, and the tap then lands on the next row. */
+async function tapAtRest(control: Locator): Promise<void> {
+  const stillToRise = (): Promise<number> =>
+    control.evaluate((element) => {
+      const sheet = element.closest('[data-testid="sheet"]');
+      return sheet ? sheet.getBoundingClientRect().bottom - innerHeight : 0;
+    });
+  await expect.poll(stillToRise).toBeLessThan(1);
+  await control.tap();
+}
+
 export function press(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).tap();
+  return tapAtRest(page.getByRole('button', { name, exact: true }));
 }
 
 /** Chooses a tile, or an item of the dropdown with the label `from`. */
 export async function choose(page: Page, name: string, from?: string): Promise<void> {
   if (from) await press(page, new RegExp(`^${from}: `));
-  await page.getByRole('radio', { name, exact: true }).last().tap();
+  await tapAtRest(page.getByRole('radio', { name, exact: true }).last());
 }
 
 export function type(page: Page, name: string, text: string): Promise<void> {

@@ -72,7 +72,7 @@ export function FormSheet({ title, children, onClose, unsaved }: Props): ReactEl
               backgroundComponent={null}
               style={styles.sheet}
             >
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <BottomSheetScrollView testID="sheet" keyboardShouldPersistTaps="handled">
                 <View style={[styles.content, { paddingBottom: insets.bottom + measure.gutter }]}>
                   <Stack across="spread">
                     <AppText role="heading" look="section">
