@@ -5,6 +5,9 @@ import type { Purchase } from '@swim/domain/subscription';
 
 import { codeFor, newAccount, newAddress } from '../../test/server';
 
+/** Where a sheet that is too tall for the screen begins. */
+const SHEET_TOP = 22;
+
 export const appUrl = (): string => process.env.TEST_SERVER_URL ?? '';
 
 /** Signs in through the screens. */
@@ -52,14 +55,23 @@ export async function openApp(
   return signedIn;
 }
 
-/** On a busy machine a sliding sheet can look still, and the tap then lands on the next row. */
+/**
+ * A sheet waits a few frames before it slides in or fits new content. It looks still meanwhile, and a
+ * tap would land where its control no longer is.
+ */
 async function tapAtRest(control: Locator): Promise<void> {
-  const stillToRise = (): Promise<number> =>
-    control.evaluate((element) => {
-      const sheet = element.closest('[data-testid="sheet"]');
-      return sheet ? sheet.getBoundingClientRect().bottom - innerHeight : 0;
-    });
-  await expect.poll(stillToRise).toBeLessThan(1);
+  const atRest = (element: Element, highest: number): boolean => {
+    const sheet = element.closest('[data-testid="sheet"]');
+    if (!sheet?.firstElementChild) return true;
+    const endsAtFoot = (box: Element): boolean =>
+      Math.abs(box.getBoundingClientRect().bottom - innerHeight) < 1;
+    if (!endsAtFoot(sheet)) return false;
+    const fullHeight = sheet.getBoundingClientRect().top < highest + 1;
+    return (
+      endsAtFoot(sheet.firstElementChild) || (fullHeight && sheet.scrollHeight > sheet.clientHeight)
+    );
+  };
+  await expect.poll(() => control.evaluate(atRest, SHEET_TOP)).toBe(true);
   await control.tap();
 }
 
